@@ -16,7 +16,8 @@ const needed = (label) => `${label} is needed.`;
 const ISO = /^(19|2\d)\d\d-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 
 export const idShape = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][\w.:-]{0,159}$/, 'That id is not valid.'));
-const ids = v.pipe(v.array(idShape), v.maxLength(LIST_MAX, `A list holds ${LIST_MAX} items at most.`));
+export const isId = (value) => v.is(idShape, value);
+export const ids = v.pipe(v.array(idShape), v.maxLength(LIST_MAX, `A list holds ${LIST_MAX} items at most.`));
 
 const instant = (label) =>
   v.pipe(
@@ -41,6 +42,8 @@ const filled = (label, max) =>
   );
 
 export const nameShape = filled('Name', NAME_MAX);
+export const familyNameShape = filled('Family name', SHORT_TEXT_MAX);
+export const roleShape = v.picklist(['parent', 'relative', 'caregiver']);
 
 // A missing key is reported by the object, which does not know the field's label.
 const shape = (entries) => v.looseObject(entries, (issue) => needed(issue.expected.replaceAll('"', '')));
@@ -94,10 +97,10 @@ const UNKNOWN_TYPE = v.never('That type of entry is not known.');
 const notes = v.nullish(text('Note', LONG_TEXT_MAX));
 
 const SHAPES = {
-  family: record({ name: filled('Family name', SHORT_TEXT_MAX) }),
+  family: record({ name: familyNameShape }),
   member: record({
     displayName: nameShape,
-    role: v.picklist(['parent', 'relative', 'caregiver']),
+    role: roleShape,
     childIds: ids,
     status: v.picklist(['invited', 'active', 'removed']),
   }),
@@ -201,3 +204,13 @@ export const tombstoneOf = ({ id, childId, type, authorId }, updatedAt) => ({
   updatedAt,
   deleted: true,
 });
+
+const optionalId = v.fallback(v.optional(idShape), undefined);
+const TOMBSTONE = record({ childId: optionalId, type: optionalId, authorId: optionalId });
+
+/** Gives the tombstone for a delete, which needs only `id` and `updatedAt`, or throws a Refusal. */
+export const checkTombstone = (input) => {
+  const { success, output, issues } = v.safeParse(TOMBSTONE, input);
+  if (!success) throw new Refusal(issues[0].message);
+  return tombstoneOf(output, output.updatedAt);
+};

@@ -24,8 +24,12 @@ export const manages = (member) => Boolean(ROLES[member.role].manages);
 
 export const mayAdd = (member, type) => ROLES[member.role].adds.includes(type);
 
-export const seesChild = (member, childId) =>
-  manages(member) || member.childIds.length === 0 || member.childIds.includes(childId);
+export const seesEveryChild = (member) => manages(member) || member.childIds.length === 0;
+
+export const seesChild = (member, childId) => seesEveryChild(member) || member.childIds.includes(childId);
+
+export const maySee = (member, entity, childId) =>
+  ROLES[member.role].reads.includes(entity) && seesChild(member, childId);
 
 export const mayEdit = (member, record) => manages(member) || record.authorId === member.id;
 
@@ -54,10 +58,11 @@ export const reasonToRefuse = (member, entity, stored, incoming) => {
   if (manages(member)) return null;
   if (entity !== 'entry' && entity !== 'photo') return 'Only a parent can change this.';
   if (!seesChild(member, incoming.childId)) return 'This child is not shared with you.';
-  if (stored && mayEndSleep(member, stored) && onlyEndDiffers(stored, incoming)) return null;
+  const living = stored && !stored.deleted;
+  if (living && mayEndSleep(member, stored) && onlyEndDiffers(stored, incoming)) return null;
   if (stored && !mayEdit(member, stored)) return 'You can change only what you logged yourself.';
   if (incoming.authorId !== member.id) return 'Only a parent can log in someone else’s name.';
   const type = entity === 'photo' ? 'photo' : incoming.type;
   if (stored || mayAdd(member, type)) return null;
-  return `A ${ROLES[member.role].label.toLowerCase()} cannot log ${TRACKER[type].plural}.`;
+  return `A ${ROLES[member.role].label.toLowerCase()} cannot log ${TRACKER[type]?.plural ?? 'this'}.`;
 };

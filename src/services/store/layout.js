@@ -10,6 +10,10 @@ export const KEYS = {
   settings: 'settings',
   queue: 'queue',
   damage: 'damage',
+  erasing: 'erasing',
+  link: 'link',
+  uploads: 'uploads',
+  refused: 'refused',
 };
 
 export const entryShelf = (childId, utcDate) => `shelf/entry/${childId}/${utcDate}`;
