@@ -1,5 +1,6 @@
 // Writes the draft of a Today's Story or an Evening Story. The wording itself is in draft/.
 import { dayRange, inRange, shiftDate } from '../days.js';
+import { STORY_MAX } from '../records.js';
 import { entriesOfDay } from '../totals.js';
 import { ENTRY_TYPES } from '../trackers.js';
 import { careParagraph } from './draft/care.js';
@@ -7,11 +8,13 @@ import { chapterParagraphs } from './draft/chapters.js';
 import { feedingParagraph, repeatSentence } from './draft/feeding.js';
 import { REPEAT_DAYS, repeatedFoods } from './draft/foods.js';
 import { keepsakeParagraphs } from './draft/keepsakes.js';
+import { excerpt } from './draft/prose.js';
 import { isPartOf, withSafeText, withoutText } from './draft/typed.js';
 import { createVoice } from './draft/voice.js';
 import { findConclusions } from './limit.js';
 
 export const EMPTY_DAY = 'Nothing recorded yet';
+const ROOM_FOR_EDITS = 1000;
 
 /** The child's entries for the days that a story may look at, in an order that their contents decide. */
 const entriesOfWeek = ({ entries, child, date, timeZone }) => {
@@ -25,19 +28,20 @@ const entriesOfWeek = ({ entries, child, date, timeZone }) => {
     .map(([, entry]) => entry);
 };
 
+const inParagraphs = (...paragraphs) => paragraphs.filter(Boolean).join('\n\n');
+
 const write = ({ day, repeats, child }, request) => {
   const voice = createVoice({ ...request, child });
   if (day.length === 0)
-    return repeats.length ? `${EMPTY_DAY}.\n\n${repeatSentence(repeats, voice)}` : EMPTY_DAY;
-  const text = [
+    return repeats.length > 0 ? `${EMPTY_DAY}.\n\n${repeatSentence(repeats, voice)}` : EMPTY_DAY;
+  const story = inParagraphs(
     ...chapterParagraphs(day, voice),
     careParagraph(day, voice),
     ...keepsakeParagraphs(day, voice),
-    request.kind === 'evening' && feedingParagraph(day, repeats, voice),
-  ]
-    .filter(Boolean)
-    .join('\n\n');
-  return voice.hasNamedChild() ? text : `Here is a little of ${voice.name}’s day. ${text}`;
+  );
+  const named = voice.hasNamedChild() ? story : `Here is a little of ${voice.name}’s day. ${story}`;
+  const feeding = request.kind === 'evening' ? feedingParagraph(day, repeats, voice) : '';
+  return inParagraphs(excerpt(named, STORY_MAX - ROOM_FOR_EDITS - feeding.length), feeding);
 };
 
 const without = (material, isUnwanted) => ({

@@ -16,11 +16,12 @@ import {
 
 const MOST_LISTED = 6;
 const DIAPERS = { wet: 'wet', dirty: 'dirty', both: 'wet and dirty' };
+const PLACES = { fridge: 'in the fridge', freezer: 'in the freezer' };
 const POTTY = { success: ['success', 'successes'], attempt: ['try', 'tries'], accident: ['accident'] };
 const MEASURES = [
   ['weightKg', 'weight', (size) => `weighed ${size}`],
-  ['lengthCm', 'length', (size) => `measured ${size}`],
-  ['headCm', 'length', (size) => `was ${size} around the head`],
+  ['lengthCm', 'length', (size) => `was ${size} long`],
+  ['headCm', 'length', (size) => `measured ${size} around the head`],
 ];
 
 const isDaycare = ({ source }) => source === 'daycare';
@@ -61,22 +62,22 @@ const potty = (entries, voice) => {
     return count > 0 ? [several(count, ...words)] : [];
   });
   const tally = listed(outcomes) || several(entries.length, 'visit');
-  return `${voice.whose()} potty learning brought ${tally}${daycareShare(entries)}`;
+  return `on the potty front, ${voice.who()} had ${tally}${daycareShare(entries)}`;
 };
 
-const pumping = (entries, voice) =>
-  entries.length === 1
-    ? `pumping ${when(entries, voice)}${volumeOf(entries) > 0 ? ` gave ${milk(entries, voice)}` : ' was noted'}`
-    : `${several(entries.length, 'pumping session')} ${volumeOf(entries) > 0 ? `gave ${milk(entries, voice)}` : 'were noted'}`;
+const pumping = (entries, voice) => {
+  const sessions =
+    entries.length === 1 ? `pumping ${when(entries, voice)}` : several(entries.length, 'pumping session');
+  return volumeOf(entries) > 0
+    ? `${sessions} gave ${milk(entries, voice)}`
+    : `there was pumping ${when(entries, voice)}`;
+};
 
 const milkStorage = (entries, voice) => {
-  const places = groupsOf(entries, ({ data }) => data.location).map((group) =>
-    phrase(
-      milk(group, voice),
-      ['fridge', 'freezer'].includes(group[0].data.location) && `in the ${group[0].data.location}`,
-    ),
+  const amounts = groupsOf(entries, ({ data }) => data.location).map((group) =>
+    phrase(milk(group, voice), PLACES[group[0].data.location]),
   );
-  return `the family put away ${listed(places)}`;
+  return `the family stored ${listed(amounts)}`;
 };
 
 const healthObs = (entries, voice) => {

@@ -1,7 +1,8 @@
 // Tells the day in order: the small hours, the morning, daycare, the afternoon and the evening.
 import { DOINGS, isOpenEnded } from './doings.js';
+import { wasRefused } from './foods.js';
 import { asThing, isDeed, isLabel } from './labels.js';
-import { distinct, groupsOf, howOften, joined, phrase, sentence, shortList } from './prose.js';
+import { distinct, groupsOf, joined, phrase, sentence, shortList } from './prose.js';
 
 const PARAGRAPH_LENGTH = 140;
 const SENTENCE_LENGTH = 110;
@@ -9,22 +10,23 @@ const LATEST_START_OF_DAY = 9;
 
 const PARTS = [
   { until: 5, noun: 'the small hours', leads: ['in the small hours', 'in the early hours'] },
-  { until: 12, noun: 'the morning', leads: ['in the morning', 'during the morning'] },
+  { until: 12, noun: 'the morning', leads: ['in the morning', 'that morning'] },
   {
     until: 17,
     noun: 'the afternoon',
-    leads: ['in the afternoon', 'during the afternoon', 'come afternoon,'],
+    leads: ['in the afternoon', 'that afternoon'],
   },
   { until: 24, noun: 'the evening', leads: ['in the evening', 'when evening came,', 'that evening'] },
 ];
-const DAYCARE = { noun: 'daycare', again: 'the day there', leads: ['at daycare'] };
+const MORNING = PARTS[1];
+const DAYCARE = { noun: 'daycare', leads: ['at daycare'] };
 const UNNAMED = { activity: 'an activity', routine: 'a routine' };
 
 const partOf = ({ source, startAt }, voice) =>
   source === 'daycare' ? DAYCARE : PARTS.find(({ until }) => voice.hour(startAt) < until);
 
 const doingsOf = (entries, voice) =>
-  groupsOf(entries, (entry) => (isOpenEnded(entry, voice) ? 'last sleep' : entry.type))
+  groupsOf(entries, ({ type }) => type)
     .flatMap((group) => DOINGS[group[0].type](group, voice))
     .filter(Boolean);
 
@@ -41,49 +43,61 @@ const inBreaths = (doings) => {
 };
 
 /** "had a bottle" and "had pasta" give "had a bottle and pasta". */
-const together = (doings) =>
-  joined(
-    doings.every((doing) => doing.startsWith('had ')) ? doings.map((d, i) => (i ? d.slice(4) : d)) : doings,
-  );
+const together = (doings) => {
+  const sharesVerb = doings.every((doing) => doing.startsWith('had '));
+  return joined(doings.map((doing, i) => (sharesVerb && i > 0 ? doing.slice('had '.length) : doing)));
+};
+
+const withAlso = (doings) =>
+  doings.startsWith('was ') ? doings.replace('was', 'was also') : `also ${doings}`;
 
 const thingsOf = (entries) => {
   const pastimes = entries.filter(
     ({ type, data }) => type in UNNAMED && !(isLabel(data.name) && isDeed(data.name)),
   );
   const named = pastimes.filter(({ data }) => isLabel(data.name)).map(({ data }) => asThing(data.name));
-  if (named.length === 0) return joined(distinct(pastimes.map(({ type }) => UNNAMED[type])));
-  const things = groupsOf(named, (thing) => thing.toLowerCase());
-  return shortList(
-    things.map(({ 0: thing, length }) => phrase(thing, length > 1 && `(${howOften(length)})`)),
-    5,
-  );
+  return shortList(distinct(named.length > 0 ? named : pastimes.map(({ type }) => UNNAMED[type])), 5);
 };
 
-const chapter = (entries, voice) => {
-  const part = partOf(entries[0], voice);
-  const things = thingsOf(entries);
-  // The day's last sleep is told last, after the bath and the story.
-  const bedtime = things ? entries.filter((entry) => isOpenEnded(entry, voice)) : [];
-  const waking = entries.filter((entry) => !bedtime.includes(entry));
-  const told = inBreaths(doingsOf(waking, voice)).map((doings, i) =>
-    sentence(i === 0 && voice.pick(...part.leads), voice.who(), i === 1 && 'also', together(doings)),
-  );
-  if (things) {
-    const brought = voice
-      .pick(...['brought', 'included'].map((verb) => `${part.noun}|${verb}`))
-      .split('|')[1];
-    const opening = told.length > 0 ? `${part.again ?? part.noun} also` : part.noun;
-    told.push(sentence(opening, brought, things));
+const thingsSentence = (things, part, lead, voice) => {
+  // "Time for tummy time" would trip the tongue.
+  if (/time\b/.test(things.replace('bedtime ', '')) || !voice.isNew(lead ? 'time for' : 'also time for')) {
+    return sentence(part.noun, !lead && 'also', 'brought', things);
   }
-  return phrase(...told, ...doingsOf(bedtime, voice).map((doing) => sentence(voice.who(), doing)));
+  return sentence(lead, 'there was', !lead && 'also', 'time for', things);
 };
 
-/** A day that starts with an early feed at home opens with it. */
-const opening = ([first], voice) => {
-  if (!first || partOf(first, voice) !== PARTS[1] || voice.hour(first.startAt) > LATEST_START_OF_DAY)
-    return '';
-  const [doing] = doingsOf([first], voice);
-  if (!['bottle', 'nursing', 'food'].includes(first.type) || doing.startsWith('was offered')) return '';
+const chapter = (entries, hasOpened, voice) => {
+  const part = partOf(entries[0], voice);
+  const told = [];
+  const lead = () => {
+    if (told.length > 0) return '';
+    return hasOpened && part === MORNING ? 'later that morning' : voice.pick(...part.leads);
+  };
+  const waking = entries.filter((entry) => !isOpenEnded(entry, voice));
+  inBreaths(doingsOf(waking, voice)).forEach((doings, i) => {
+    told.push(sentence(lead(), voice.who(), i === 1 ? withAlso(together(doings)) : together(doings)));
+  });
+  const things = thingsOf(entries);
+  if (things) told.push(thingsSentence(things, part, lead(), voice));
+  // The day's last sleep is told last, after the bath and the story.
+  const [bedtime] = doingsOf(
+    entries.filter((entry) => isOpenEnded(entry, voice)),
+    voice,
+  );
+  return phrase(...told, bedtime && sentence(lead(), voice.who(), bedtime));
+};
+
+/** A day that starts with an early feed at home opens with that feed. */
+const opensTheDay = (entry, voice) =>
+  ['bottle', 'nursing', 'food'].includes(entry?.type) &&
+  partOf(entry, voice) === MORNING &&
+  voice.hour(entry.startAt) <= LATEST_START_OF_DAY &&
+  entry.data.amountMl !== 0 &&
+  !wasRefused(entry);
+
+const opening = (entry, voice) => {
+  const [doing] = doingsOf([entry], voice);
   const how = doing
     .replace(/^had/, 'with')
     .replace(/^nursed/, 'by nursing')
@@ -93,14 +107,15 @@ const opening = ([first], voice) => {
 
 export const chapterParagraphs = (day, voice) => {
   const entries = day.filter(({ type }) => type in DOINGS);
-  const paragraphs = [opening(entries, voice)];
-  const rest = paragraphs[0] ? entries.slice(1) : entries;
+  const hasOpened = opensTheDay(entries[0], voice);
+  const paragraphs = [hasOpened ? opening(entries[0], voice) : ''];
+  const rest = hasOpened ? entries.slice(1) : entries;
   for (const group of groupsOf(rest, (entry) => partOf(entry, voice))) {
     if (paragraphs[paragraphs.length - 1].length >= PARAGRAPH_LENGTH) {
       voice.startParagraph();
       paragraphs.push('');
     }
-    paragraphs.push(phrase(paragraphs.pop(), chapter(group, voice)));
+    paragraphs.push(phrase(paragraphs.pop(), chapter(group, hasOpened, voice)));
   }
   return paragraphs;
 };

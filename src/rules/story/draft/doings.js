@@ -1,6 +1,7 @@
 // What the child did in one part of the day. A row takes that part's entries of one type, oldest first, and
 // gives the words that follow the child's name ("napped from 9:10 to 10:00"), or a list of such phrases.
 import { minutesBetween } from '../../days.js';
+import { nursingMinutes } from '../../timers.js';
 import { dayTotals, sleepMinutes } from '../../totals.js';
 import { optionLabel } from '../../trackers.js';
 import { listed } from '../../wording.js';
@@ -10,7 +11,7 @@ import {
   distinct,
   groupsOf,
   howOften,
-  joined,
+  inWords,
   lengthOfTime,
   phrase,
   several,
@@ -32,19 +33,24 @@ const bottle = (entries, voice) => {
   const [first] = entries;
   const { bottleMl } = dayTotals(entries);
   const volume = bottleMl > 0 && voice.quantity('volume', bottleMl);
-  const milk =
+  const shared =
     entries.every(({ data }) => data.contents === first.data.contents) && MILKS[first.data.contents];
+  const milk = shared && voice.isNew(shared) && shared;
   const verb = entries.every(({ data }) => data.amountMl === 0) ? 'was offered' : 'had';
-  if (entries.length === 1)
-    return phrase(verb, withArticle(phrase(volume, 'bottle')), milk, at(first, voice));
-  const bottles = phrase(verb, several(entries.length, 'bottle'), milk);
-  return volume ? `${bottles}, ${volume} ${voice.pick('in all', 'altogether')}` : bottles;
+  if (entries.length > 1) {
+    const bottles = phrase(verb, several(entries.length, 'bottle'), milk);
+    return volume ? `${bottles}, ${volume} ${voice.pick('in all', 'altogether')}` : bottles;
+  }
+  const one = phrase(volume, 'bottle');
+  return phrase(verb, voice.isNew(one) ? withArticle(one) : `another ${one}`, milk, at(first, voice));
 };
 
 const nursing = (entries, voice) => {
-  const length = lengthOfTime(dayTotals(entries, voice.now).nursingMinutes);
-  if (entries.length === 1) return phrase('nursed', length && `for ${length}`, at(entries[0], voice));
-  return `nursed ${howOften(entries.length)}${length && `, for ${length} in all`}`;
+  const again = !voice.isNew('nursing');
+  const count = entries.length;
+  if (count > 1) return `nursed ${again ? `${inWords(count)} more times` : howOften(count)}`;
+  const length = lengthOfTime(nursingMinutes(entries[0], voice.now));
+  return phrase('nursed', again && 'again', length && `for ${length}`, at(entries[0], voice));
 };
 
 const mealOf = ({ startAt, data }, voice) => {
@@ -61,9 +67,9 @@ const menuOf = (entries) => {
 const food = (entries, voice) => {
   const [eaten, refused] = [entries.filter((entry) => !wasRefused(entry)), entries.filter(wasRefused)];
   const meals = groupsOf(eaten, (entry) => mealOf(entry, voice)).map((meal) =>
-    phrase(menuOf(meal), mealOf(meal[0], voice) || (meal.length === 1 && at(meal[0], voice))),
+    phrase('had', menuOf(meal), mealOf(meal[0], voice) || (meal.length === 1 && at(meal[0], voice))),
   );
-  return [eaten.length > 0 && `had ${joined(meals)}`, refused.length > 0 && `was offered ${menuOf(refused)}`];
+  return [...meals, refused.length > 0 && `was offered ${menuOf(refused)}`];
 };
 
 const isNap = ({ startAt, endAt }, voice) =>
@@ -82,12 +88,12 @@ const finishedSleeps = (entries, voice) => {
 };
 
 const lastSleep = (entry, voice) => {
-  const asleep = `${voice.pick('fell asleep', 'went to sleep', 'drifted off')} ${at(entry, voice)}`;
+  const asleep = `${voice.pick('fell asleep', 'drifted off')} ${at(entry, voice)}`;
   if (!entry.endAt || voice.daysLater(entry.endAt) !== 1) return asleep;
   const hour = voice.hour(entry.endAt);
   const isMorning = hour >= 4 && hour < 12;
   const waking = isMorning ? `${voice.shortClock(entry.endAt)} the next morning` : voice.clock(entry.endAt);
-  return `${asleep}, sleeping until ${waking}`;
+  return `${asleep} and slept until ${waking}`;
 };
 
 /** A sleep that is still running, or that ends on a later day. */
@@ -99,19 +105,27 @@ const sleep = (entries, voice) =>
     ? lastSleep(entries[entries.length - 1], voice)
     : finishedSleeps(entries, voice);
 
+// "Was okay" would read as a verdict on the child's health.
+const moodWord = (value) => optionLabel('mood', 'value', value).toLowerCase().replace('okay', 'so-so');
+
 const mood = (entries, voice) => {
   const known = entries.filter(({ data }) => optionLabel('mood', 'value', data.value));
-  const moods = distinct(known.map(({ data }) => optionLabel('mood', 'value', data.value).toLowerCase()));
+  const moods = distinct(known.map(({ data }) => moodWord(data.value)));
   if (moods.length > 1) return `was by turns ${listed(moods)}`;
   if (moods.length === 0) return `had a mood noted ${at(entries[0], voice)}`;
-  const feeling = moods[0] === 'okay' ? 'in an okay mood' : moods[0];
-  return phrase('was', feeling, known.length === 1 && at(known[0], voice));
+  return phrase('was', moods[0], known.length === 1 && at(known[0], voice));
 };
 
 // Activities and routines that are named as things ("Tummy time") get a sentence of their own in chapters.js.
-const deeds = (entries) => {
+const deeds = (entries, voice) => {
   const names = entries.map(({ data }) => data.name).filter((name) => isLabel(name) && isDeed(name));
-  return distinct(names.map(midSentence)).slice(0, 3);
+  return distinct(names.map(midSentence))
+    .slice(0, 3)
+    .map((deed) =>
+      deed.replace(/^(brushed|washed) (teeth|hair|hands)$/, (_, verb, part) =>
+        phrase(verb, voice.possessive, part),
+      ),
+    );
 };
 
 export const DOINGS = { bottle, nursing, food, sleep, mood, activity: deeds, routine: deeds };

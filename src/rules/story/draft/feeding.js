@@ -1,9 +1,9 @@
 // What the Evening Story adds: the Snapshot's feed totals, and the foods that repeat.
 import { dayTotals, ofType } from '../../totals.js';
-import { counted } from '../../wording.js';
-import { REPEAT_DAYS, foodKey } from './foods.js';
+import { counted, listed } from '../../wording.js';
+import { REPEAT_DAYS } from './foods.js';
 import { isLabel, midSentence } from './labels.js';
-import { distinct, groupsOf, joined, phrase, sentence, shortList } from './prose.js';
+import { distinct, groupsOf, howOften, joined, phrase, sentence, shortList } from './prose.js';
 
 const MOST_DISHES = 10;
 const MOST_REPEATS = 25;
@@ -11,7 +11,7 @@ const LONGEST_AMOUNT = 30;
 
 const dishOf = ({ data: { name, amount } }) => {
   const hasAmount = isLabel(amount) && amount.length <= LONGEST_AMOUNT;
-  return phrase(midSentence(name), hasAmount && `(${midSentence(amount)})`);
+  return phrase(listed(midSentence(name).split(/, (?:and )?/)), hasAmount && `(${midSentence(amount)})`);
 };
 
 const milkSentence = ({ bottles, bottleMl, nursings, nursingMinutes }, voice) => {
@@ -29,11 +29,8 @@ const milkSentence = ({ bottles, bottleMl, nursings, nursingMinutes }, voice) =>
 };
 
 const foodSentence = (foods) => {
-  const dishes = distinct(
-    foods.filter(({ data }) => isLabel(data.name)).map(dishOf),
-    (dish) => foodKey(dish) + dish.replace(/\D/g, ''),
-  );
-  const served = `food was served ${foods.length === 1 ? 'once' : counted(foods.length, 'time')}`;
+  const dishes = distinct(foods.filter(({ data }) => isLabel(data.name)).map(dishOf));
+  const served = `food was served ${foods.length < 3 ? howOften(foods.length) : `${foods.length} times`}`;
   return (
     foods.length > 0 && sentence(dishes.length > 0 ? `${served}: ${shortList(dishes, MOST_DISHES)}` : served)
   );
@@ -41,17 +38,17 @@ const foodSentence = (foods) => {
 
 /** A count and nothing more: the flag never says what a repeat might mean. */
 export const repeatSentence = (repeats, voice) => {
-  const tallies = groupsOf(repeats.slice(0, MOST_REPEATS), ({ count }) => count).map((foods, i) =>
-    phrase(
-      joined(foods.map(({ name }) => name)),
-      foods.length > 1 && 'each',
-      i === 0
-        ? `${foods.length > 1 ? 'came up' : 'came up'} ${foods[0].count} times in the last ${REPEAT_DAYS} days`
-        : `${foods[0].count} times`,
-    ),
+  const [most, ...rest] = groupsOf(repeats.slice(0, MOST_REPEATS), ({ count }) => count);
+  const names = (foods) => joined(foods.map(({ name }) => name));
+  const tallies = [
+    `${names(most)} ${most.length > 1 ? 'were each' : 'was'} on ${voice.whose()} menu ${most[0].count} times in the last ${REPEAT_DAYS} days`,
+    ...rest.map((foods) => phrase(names(foods), `${foods[0].count} times`, foods.length > 1 && 'each')),
+  ];
+  const last = tallies.length > 1 && `and ${tallies.pop()}`;
+  return phrase(
+    sentence('looking back,', [...tallies, last].filter(Boolean).join(', ')),
+    repeats.length > MOST_REPEATS && 'Other foods repeated too.',
   );
-  if (repeats.length > MOST_REPEATS) tallies.push('others repeated too');
-  return sentence(`on ${voice.whose()} menu,`, joined(tallies).replace(/ days and /, ' days, and '));
 };
 
 export const feedingParagraph = (day, repeats, voice) => {

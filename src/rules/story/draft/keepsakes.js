@@ -1,60 +1,45 @@
 // The part a family keeps the story for: milestones, photos and their own words.
 import { ofType } from '../../totals.js';
 import { TRACKER } from '../../trackers.js';
-import { splitSentences } from '../sentences.js';
-import { isLabel } from './labels.js';
-import { distinct, phrase, quoted, sentence, several } from './prose.js';
+import { asThing, isDeed, isLabel } from './labels.js';
+import { distinct, excerpt, inWords, phrase, quoted, sentence, several } from './prose.js';
 
 const MOST_MILESTONES = 8;
 const MOST_CAPTIONS = 4;
 const MOST_NOTES = 6;
 const LONGEST_CAPTION = 240;
 const LONGEST_NOTE = 600;
+const LONGEST_PARAGRAPH = 260;
 const ROOM_FOR_NOTES = 1500;
 const NAMED_TYPES = ['food', 'activity', 'routine'];
 const OCCASIONS = { nursing: 'feed', food: 'meal', diaper: 'diaper change', potty: 'potty visit' };
-
-/** The text, or as many of its opening sentences as fit. Empty when not even one does. */
-const excerpt = (text, longest) => {
-  if (text.length <= longest) return text;
-  let end = 0;
-  for (const part of splitSentences(text)) {
-    const next = text.indexOf(part, end) + part.length;
-    if (next > longest) break;
-    end = next;
-  }
-  return text.slice(0, end);
-};
 
 const when = ({ startAt, source, data }, voice) =>
   phrase(source === 'daycare' && 'at daycare', !data.dateOnly && `at ${voice.clock(startAt)}`);
 
 const introduced = (lead, text) => sentence(text ? `${lead}: ${quoted(text)}` : lead);
 
-const milestoneLead = (entry, i, count, voice) => {
+const onlyMilestone = (entry, voice) => {
   const time = when(entry, voice);
-  if (i > 0)
-    return time
-      ? `${i === 1 ? 'another came' : 'and another'} ${time}`
-      : i === 1
-        ? 'there was another'
-        : 'and another';
-  if (count > 1)
-    return phrase(`it was a day of milestones for ${voice.name}. One`, time ? `came ${time}` : 'was this');
-  if (!time) return `${voice.who()} reached a milestone`;
-  return voice.pick('the big moment', 'milestone') === 'milestone'
-    ? `${voice.who()} reached a milestone ${time}`
-    : `${voice.whose()} big moment came ${time}`;
+  const isBigMoment = time && voice.pick('moment', 'milestone') === 'moment';
+  const lead = isBigMoment ? `${voice.whose()} big moment came` : `${voice.who()} reached a milestone`;
+  return introduced(phrase(lead, time), entry.data.name);
 };
 
 const milestones = (entries, voice) => {
-  const told = entries.slice(0, MOST_MILESTONES).map((entry, i) => {
-    const lead = milestoneLead(entry, i, entries.length, voice);
-    const name = excerpt(entry.data.name, LONGEST_CAPTION);
-    return introduced(name ? lead : lead.replace('was this', 'is in the Timeline'), name);
+  if (entries.length === 1) return onlyMilestone(entries[0], voice);
+  const named = entries.filter(({ data }) => data.name).slice(0, MOST_MILESTONES);
+  const told = named.map((entry, i) => {
+    const which = ['one', 'another'][i] ?? 'and another';
+    const time = when(entry, voice);
+    return time
+      ? introduced(`${which} came ${time}`, entry.data.name)
+      : sentence(which, 'was', quoted(entry.data.name));
   });
-  const rest = entries.length - told.length;
-  return phrase(...told, rest > 0 && sentence(`the Timeline holds ${several(rest, 'more', 'more')}`));
+  return phrase(
+    sentence(voice.who(), 'reached', several(entries.length, 'milestone'), 'in one day'),
+    ...told,
+  );
 };
 
 const photos = (entries, voice) => {
@@ -62,11 +47,14 @@ const photos = (entries, voice) => {
     entries.map(({ data }) => excerpt(data.caption, LONGEST_CAPTION)).filter(Boolean),
   );
   if (entries.length === 1) {
-    const photo = `a photo was taken ${when(entries[0], voice)}`.trim();
-    return introduced(captions[0] ? `${photo}, with the words` : photo, captions[0]);
+    const [{ source, startAt }] = entries;
+    return introduced(
+      `there is a photo from ${source === 'daycare' ? 'daycare' : voice.clock(startAt)}`,
+      captions[0],
+    );
   }
   return phrase(
-    sentence(`the day left ${several(entries.length, 'photo')} to keep`),
+    sentence(`there are ${inWords(entries.length)} photos to remember the day by`),
     ...captions
       .slice(0, MOST_CAPTIONS)
       .map((caption, i) => introduced(['one says', 'another says'][i] ?? 'and another', caption)),
@@ -80,22 +68,20 @@ const writingsOf = (entry) => {
   return [type === 'note' && data.text, longName, data.note].filter(Boolean).map((text) => ({ entry, text }));
 };
 
-const noteLead = (entry, i, voice) => {
-  if (entry.source === 'daycare') return i % 2 ? 'daycare also wrote' : 'a note came home from daycare';
-  const time = !entry.data.dateOnly && voice.clock(entry.startAt);
-  if (entry.type !== 'note') {
-    return phrase(
-      'a note on the',
-      time,
-      OCCASIONS[entry.type] ?? TRACKER[entry.type].label.toLowerCase(),
-      'says',
-    );
+const occasionOf = ({ type, startAt, data }, voice) => {
+  if (NAMED_TYPES.includes(type) && isLabel(data.name) && !isDeed(data.name)) return asThing(data.name);
+  const occasion = OCCASIONS[type] ?? TRACKER[type].label.toLowerCase();
+  return phrase('the', !data.dateOnly && voice.clock(startAt), occasion);
+};
+
+const noteLead = ({ entry, text }, voice) => {
+  if (entry.source === 'daycare') {
+    return voice.isNew('daycare note') ? 'a note came home from daycare' : 'daycare also wrote';
   }
-  if (i === 0)
-    return (
-      voice.pick('this was written down at', 'a few words were kept at', 'a note was left at') + ` ${time}`
-    );
-  return `${i % 2 ? 'and at' : 'then, at'} ${time}`;
+  if (text === entry.data.note) return `a note about ${occasionOf(entry, voice)} says`;
+  const time = voice.clock(entry.startAt);
+  if (voice.isNew('note')) return `a note from ${time} ${voice.pick('says', 'reads')}`;
+  return voice.isNew('second note') ? `another, from ${time}` : `and at ${time}`;
 };
 
 const notes = (day, voice) => {
@@ -112,7 +98,7 @@ const notes = (day, voice) => {
   }
   const told = writings
     .filter((writing) => chosen.has(writing))
-    .map((writing, i) => introduced(noteLead(writing.entry, i, voice), chosen.get(writing)));
+    .map((writing) => introduced(noteLead(writing, voice), chosen.get(writing)));
   const hasMore = writings.some((writing) => chosen.get(writing) !== writing.text);
   if (told.length > 0) return phrase(...told, hasMore && 'There is more in the Timeline.');
   // A note that cannot be quoted is mentioned only when the story would otherwise be blank.
@@ -128,5 +114,6 @@ export const keepsakeParagraphs = (day, voice) => {
     const entries = ofType(day, type);
     return entries.length > 0 && wording(entries, voice);
   });
-  return [phrase(...moments), notes(day, voice)];
+  const paragraphs = [phrase(...moments), notes(day, voice)];
+  return phrase(...paragraphs).length > LONGEST_PARAGRAPH ? paragraphs : [phrase(...paragraphs)];
 };

@@ -1,5 +1,6 @@
 // Small pieces of English that the story's wording shares.
 import { counted, listed } from '../../wording.js';
+import { splitSentences } from '../sentences.js';
 
 export const SMALL_NUMBERS =
   'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(
@@ -55,3 +56,15 @@ export const joined = (items) => {
 /** A list that stops after `most` items. */
 export const shortList = (items, most, rest = 'more') =>
   joined(items.length > most ? [...items.slice(0, most), rest] : items);
+
+/** The text, or as many of its opening sentences as fit. Empty when not even one does. */
+export const excerpt = (text, longest) => {
+  if (text.length <= longest) return text;
+  let end = 0;
+  for (const part of splitSentences(text)) {
+    const next = text.indexOf(part, end) + part.length;
+    if (next > longest) break;
+    end = next;
+  }
+  return text.slice(0, end);
+};

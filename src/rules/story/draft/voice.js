@@ -11,6 +11,7 @@ const hashOf = (text) => [...text].reduce((hash, sign) => (hash * 131 + sign.cod
 export const createVoice = ({ child, date, timeZone, units = 'metric', hour12 = true, now }) => {
   const name = tidied(child.name) || 'your little one';
   const [subject, possessive] = PRONOUNS[child.sex] ?? [];
+  const said = new Set();
   let namedInStory = false;
   let namedInParagraph = false;
 
@@ -23,6 +24,7 @@ export const createVoice = ({ child, date, timeZone, units = 'metric', hour12 = 
 
   return {
     name,
+    possessive,
     now,
     /** The name on its first use in a paragraph, then a pronoun if the child has one. Call in reading order. */
     who: () => refer(name, subject),
@@ -31,9 +33,11 @@ export const createVoice = ({ child, date, timeZone, units = 'metric', hour12 = 
       namedInParagraph = false;
     },
     hasNamedChild: () => namedInStory,
+    /** True only the first time that the story asks about these words. */
+    isNew: (words) => !said.has(words) && Boolean(said.add(words)),
     /** One of several wordings, always the same one for this child on this day. */
     pick: (...wordings) => wordings[hashOf(`${wordings[0]} ${child.id} ${date}`) % wordings.length],
-    quantity: (kind, value) => quantityText(kind, value, units),
+    quantity: (kind, value) => quantityText(kind, value, units).replace(/ in$/, ' inches'),
     clock,
     /** The time without "am" or "pm", for a sentence that has already said which part of the day it is. */
     shortClock: (instant) => clock(instant).split(' ')[0],
