@@ -3,15 +3,16 @@
 const infections = `
   infection, infected, virus, viral, bacterial, fungal, contagious, infectious, fever, feverish, febrile
   pyrexia, flu, influenza, covid, coronavirus, rsv, hmpv, cmv, noro, norovirus, rotavirus, adenovirus, adeno
-  rhinovirus, parvo, paraflu, gastro, gastroenteritis, croup, croupy, bronchiolitis, bronch, bronchi, bronchitis
-  pneumonia, whooping cough, pertussis, # day cough, strep, staph, mrsa, gbs, scarlatina, tonsillitis, quinsy
-  chickenpox, pox, varicella, shingles, measles, mumps, rubella, roseola, slapped cheek, slap cheek, hfm, hfmd
-  hand |? foot |? and? mouth, foot and mouth, coxsackie, herpangina, herpes, cold sore, impetigo, school sores
-  ringworm, threadworm, pinworm, tapeworm, scabies, lice, headlice, nits, molluscum, wart, verruca, candida
-  oral thrush, conjunctivitis, pinkeye, pink eye, sticky eye, stye, meningitis, meningococcal, sepsis, septic
-  uti, urti, uri, lrti, cystitis, cellulitis, abscess, mono, lyme, malaria, dengue, tuberculosis, tb, giardia
-  salmonella, e coli, listeria, campylobacter, c diff, botulism, tetanus, polio, hepatitis, appendicitis, lurgy
-  kawasaki, poisoning, poisoned, athlete 's foot, swimmer 's? ear, sinusitis, paronychia, parasite, mastitis
+  rhinovirus, parvo, paraflu, gastro, gastroenteritis, croup, croupy, bronchiolitis, bronch, bronchi
+  bronchitis, pneumonia, whooping cough, pertussis, # day cough, strep, staph, mrsa, gbs, scarlatina
+  tonsillitis, quinsy, chickenpox, pox, varicella, shingles, measles, mumps, rubella, roseola, slapped cheek
+  slap cheek, hfm, hfmd, hand |? foot |? and? mouth, foot and mouth, coxsackie, herpangina, herpes, cold sore
+  impetigo, school sores, ringworm, threadworm, pinworm, tapeworm, scabies, lice, headlice, nits, molluscum
+  wart, verruca, candida, oral thrush, conjunctivitis, pinkeye, pink eye, sticky eye, stye, meningitis
+  meningococcal, sepsis, septic, uti, urti, uri, lrti, cystitis, cellulitis, abscess, mono, lyme, malaria
+  dengue, tuberculosis, tb, giardia, salmonella, e coli, listeria, campylobacter, c diff, botulism, tetanus
+  polio, hepatitis, appendicitis, lurgy, kawasaki, poisoning, poisoned, athlete 's foot, swimmer 's? ear
+  sinusitis, paronychia, parasite, mastitis
   tummy/stomach/sickness/vomiting/gut/belly/nursery/daycare/creche/kindy/viral/winter/sick bug, d and v
   head/chest/common/stinking/streaming/heavy/rotten/summer/snotty cold, daycare/nursery plague/crud, illness
 `;
@@ -38,10 +39,11 @@ const digestionAndGrowth = `
 const prematurity = `
   nec, rop, bpd, cld, ivh, pvl, pda, vsd, pfo, rds, ttn, hie, pphn, iugr, sga, chd, svt, apnoea, apnea, apneic
   of prematurity, chronic lung, respiratory distress, brain bleed, bleed on/in @owner brain, hydrocephalus
-  bradycardia, tachycardia, arrhythmia, heart/innocent murmur, hole in @owner heart, hypertension, pneumothorax
-  collapsed lung, laryngomalacia, floppy larynx/airway, atresia, hypoxia, hypoxic, cyanotic, brue, sids
-  aspirating, aspiration, aspirated, immature/underdeveloped lungs/gut/airway/liver/digestive, heart failure
-  kidney/liver failure, cystic, sickle cell, pku, g # pd, haemophilia, hemophilia, immunocompromised, duct @be? @adverb? open
+  bradycardia, tachycardia, arrhythmia, heart/innocent murmur, hole in @owner heart, hypertension
+  pneumothorax, collapsed lung, laryngomalacia, floppy larynx/airway, atresia, hypoxia, hypoxic, cyanotic
+  brue, sids, aspirating, aspiration, aspirated, immature/underdeveloped lungs/gut/airway/liver/digestive
+  heart failure, kidney/liver failure, cystic, sickle cell, pku, g # pd, haemophilia, hemophilia
+  immunocompromised, duct @be? @adverb? open
 `;
 
 const developmentAndNerves = `
@@ -52,14 +54,15 @@ const developmentAndNerves = `
   flat head, sensory processing, sensory seeker/issue, nonverbal, non verbal, hyperactive, depression, ptsd
   speech/language/motor/developmental/global/development/growth/cognitive/social delay/regression, insomnia
   night terror, disability, disabled, impairment, impaired, breath holding spell, anxiety disorder, tic !tac
+  learning difficulty/difficulties, special/additional needs, @have a/another fit !of
 `;
 
 const senses = `
-  glue ear, otitis, hearing/vision/sight loss, deaf, deafness, hard of hearing, lazy eye, amblyopia, strabismus
-  astigmatism, nystagmus, myopia, cataract, glaucoma, ptosis, short/long/near/far sighted, nearsighted
-  farsighted, shortsighted, longsighted, colour/color blind, colourblind, colorblind, blocked/clogged tear? duct
-  perforated/burst/ruptured ear/eardrum, fluid in/on/behind @owner? .. ear/eardrum/lung/brain, tooth decay
-  cavity, cavities, caries, overbite, cleft
+  glue ear, otitis, hearing/vision/sight loss, deaf, deafness, hard of hearing, lazy eye, amblyopia
+  strabismus, astigmatism, nystagmus, myopia, cataract, glaucoma, ptosis, short/long/near/far sighted
+  nearsighted, farsighted, shortsighted, longsighted, colour/color blind, colourblind, colorblind
+  blocked/clogged tear? duct, perforated/burst/ruptured ear/eardrum
+  fluid in/on/behind @owner? .. ear/eardrum/lung/brain, tooth decay, cavity, cavities, caries, overbite, cleft
 `;
 
 const injuriesAndOthers = `
@@ -69,6 +72,12 @@ const injuriesAndOthers = `
   tumour, tumor, cancer, leukaemia, leukemia, lymphoma, benign, malignant, undescended, hypospadias, hydrocele
   granuloma, syndrome, disease, disorder, defect, congenital, hereditary, autoimmune, chronic, inflammation
   first/second/third/# degree burn, internal bleeding, brain damage/injury, nerve damage, adhesion, fistula
+  perthes, osgood, sandifer, dravet, rett, angelman, prader, digeorge, noonan, marfan, ehlers, pierre robin
+  duchenne, craniosynostosis, gastroschisis, tetralogy, coarctation, cardiomyopathy, volvulus, malrotation
+  hsp, itp, purpura, pectus, syndactyly, phimosis, torsion, chalazion, mastoiditis, quinsey, epiglottitis
+  pleurisy, gianotti, pityriasis, tinea, intertrigo, naevus, nevus, keloid, kernicterus, galactosaemia
+  galactosemia, hyperinsulinism, thalassaemia, testicle/testis/testes .. not come/descended/dropped
+  dead/impacted tooth, shin splints, toddler 's? fracture
 `;
 
 export const condition = [
@@ -89,10 +98,13 @@ export const vagueCondition = `
 `;
 
 export const coldThing = `
-  drink, water, milk, bottle, bath, shower, flannel, cloth, washcloth, compress, pack, day, morning, night, walk
-  one, snap, lunch, dinner, tea, pasta, toast, hand, feet, nose, wind, weather, start, spoon, teether, wet, swim
-  cucumber, breakfast, picnic, afternoon, evening, outside, out, air, floor, room, house, pizza, chicken, tap
-  and wet/rainy/windy/frosty/sunny, rainy, windy, frosty, wipe, ice, yoghurt, yogurt, spell, front, slice, cup
+  drink, water, milk, bottle, bath, shower, flannel, cloth, washcloth, compress, pack, day, morning, night
+  walk, one, snap, lunch, dinner, tea, pasta, toast, hand, feet, nose, wind, weather, start, spoon, teether
+  wet, swim, cucumber, breakfast, picnic, afternoon, evening, outside, out, air, floor, room, house, pizza
+  chicken, tap, and wet/rainy/windy/frosty/sunny, rainy, windy, frosty, wipe, ice, yoghurt, yogurt, spell
+  front, slice, cup
 `;
 
-export const bugThing = `hunt, hotel, book, spray, jar, net, catcher, sticker, box, kit, costume, bite, toy, in a/his/her, on, under`;
+export const bugThing = `
+  hunt, hotel, book, spray, jar, net, catcher, sticker, box, kit, costume, bite, toy, in a/his/her, on, under
+`;

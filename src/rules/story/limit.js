@@ -1,11 +1,11 @@
-import { guessTerm } from './limit/guess.js';
+import { guessName, guessTerm } from './limit/guess.js';
 import { LEXICON } from './limit/lexicon.js';
 import { createMatcher, namesIn, replacePhrases } from './limit/matcher.js';
 import { readWords } from './limit/words.js';
 import { splitSentences } from './sentences.js';
 
-// A sentence is a conclusion when it holds a phrase from every list of one row. The first such row names
-// its kind. The lists are in src/data/words/.
+// A sentence is a conclusion when it holds a phrase from every list of one row, and none from a list marked
+// "!". The first such row names its kind. The lists are in src/data/words/.
 const RULES = [
   ['prognosis', '@prognosis'],
   ['prognosis', '@forecast', '@health'],
@@ -21,6 +21,29 @@ const RULES = [
   ['judgement', '@judgement'],
   ['judgement', '@verdict', '@health'],
   ['judgement', '@comparison', '@progress'],
+
+  // From here on the rules are looser, and so spare sentences about bookings, shopping and paperwork.
+  ['prognosis', '@lookingAhead', '@ailment', '!@errand'],
+  ['advice', '@directive', '@careTopic', '!@errand'],
+  ['judgement', '@appraisal', '@appraised', '!@errand'],
+  ['diagnosis', '@opinion', '@ailment', '!@errand'],
+  ['cause', '@explanation', '@symptom', '!@errand'],
+  ['cause', '@causeLink', '@clinicalView', '!@errand'],
+  ['prognosis', '@clinicalView', '@future', '!@errand'],
+  ['advice', '@clinicalView', '@directive', '!@errand'],
+  ['judgement', '@clinicalView', '@claim', '!@errand'],
+
+  // The safety net: any stance at all, taken on any subject of health.
+  ['cause', '@explaining', '@careMention', '!@errand'],
+  ['prognosis', '@predicting', '@careMention', '!@errand'],
+  ['advice', '@urgingCare', '@careMention', '!@errand'],
+  ['judgement', '@appraising', '@healthTopic', '!@errand'],
+  ['diagnosis', '@guessing', '@healthTopic', '!@errand'],
+  ['cause', '@firmExplaining', '@bodyTopic', '!@errand'],
+  ['prognosis', '@firmPredicting', '@bodyTopic', '!@errand'],
+  ['advice', '@firmUrging', '@bodyTopic', '!@errand'],
+  ['judgement', '@firmAppraising', '@careMention', '!@errand'],
+  ['judgement', '@firmAppraising', '@bodyTopic', '!@errand'],
 ];
 
 // Sentences that conclude only through the one before: "She has spots. Must be the eggs."
@@ -29,7 +52,7 @@ const FOLLOW_UP_RULES = [
   ['prognosis', '@followUpForecast'],
 ];
 
-const markPhrases = createMatcher(LEXICON, guessTerm);
+const markPhrases = createMatcher(LEXICON);
 
 // Phrases that only look medical are swapped for a neutral word before the rules see the sentence.
 const STAND_INS = [
@@ -39,16 +62,20 @@ const STAND_INS = [
 ];
 
 const listsIn = (sentence) => {
-  let { words } = readWords(sentence);
-  let marks = markPhrases(words);
+  const typed = readWords(sentence);
+  const guess = (word) => guessTerm(word) ?? guessName(word, typed.capitalised);
+  let { words } = typed;
+  let marks = markPhrases(words, guess);
   for (const [listName, standIn] of STAND_INS) {
     const replaced = replacePhrases(words, marks, listName, standIn);
-    if (replaced !== words) [words, marks] = [replaced, markPhrases(replaced)];
+    if (replaced !== words) [words, marks] = [replaced, markPhrases(replaced, guess)];
   }
   return namesIn(marks);
 };
 
-const kindOf = (rules, found) => rules.find(([, ...lists]) => lists.every((list) => found.has(list)))?.[0];
+const holds = (found, list) => (list.startsWith('!') ? !found.has(list.slice(1)) : found.has(list));
+
+const kindOf = (rules, found) => rules.find(([, ...lists]) => lists.every((list) => holds(found, list)))?.[0];
 
 /**
  * The medical conclusions in an English text, as `[{ sentence, kind }]`. Each sentence is an exact substring

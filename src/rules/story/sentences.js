@@ -6,7 +6,7 @@ const MAY_LEAD_ON = new Set(
 );
 
 const LINE = /[^\n\r\u2028\u2029]+/g;
-const QUOTATION = /"[^"]{1,300}"|“[^“”]{1,300}”/g;
+export const QUOTATION = /"[^"]{1,300}"|“[^“”]{1,300}”/g;
 // Closing quotes, brackets and trailing emoji belong to the sentence that they follow.
 const ENDING = /([.!?…]+)(["'”’)\]]*)(?: ?[\u2600-\u27bf\u2b50\ud800-\udfff\ufe0f\u200d])*/g;
 const CAPITAL_NEXT = /^\s*["'“‘(]?[A-ZÀ-Þ]/;

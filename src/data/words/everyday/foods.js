@@ -1,75 +1,78 @@
 // Everyday words: foods, dishes and amounts. Plurals are implied, and accents are ignored.
 
 export const ingredients = `
-  acai apple applesauce apricot avocado avo banana berry blackberry blackcurrant blueberry cantaloupe cherry
-  citrus clementine coconut cranberry currant date dragonfruit durian fig fruit gooseberry grape grapefruit guava
-  honeydew jackfruit kiwi kiwifruit lemon lime longan lychee mandarin mango mangoes melon mulberry nectarine orange
-  papaya passionfruit passion pawpaw peach pear persimmon pineapple plantain plum pomegranate pomelo prune quince
-  raisin raspberry rhubarb rockmelon satsuma strawberry sultana tamarind tangerine watermelon chikoo feijoa
-  artichoke arugula asparagus aubergine bamboo bean beansprout beet beetroot bok pak choy choi broccoli broccolini
-  brussels brussel butternut cabbage capsicum carrot cassava cauliflower cauli celeriac celery chard chickpea
-  chilli chili collard corn courgette cress cucumber daikon edamame eggplant endive fava fennel garlic ginger gourd
-  jicama kale kohlrabi kumara leek legume lentil lettuce lima maize mangetout marrow mushroom nori okra olive
-  onion parsnip pea pepper pickle gherkin pinto potato potatoes pumpkin radish rutabaga salad scallion shallot
-  spinach spud swede sweetcorn taro tomato tomatoes turnip ube veg vegetable veggie vegie watercress yam yuca
-  zucchini cannellini borlotti haricot adzuki mung kabocha lotus cob floret
-  bacon bass beef brisket chorizo clam cod cutlet drumstick egg fillet filet flounder gammon haddock hake halibut
-  ham herring kipper mackerel meat meatball meatloaf mince mussel mutton oyster pepperoni plaice pollock pork prawn
-  prosciutto quorn salami salmon sardine sausage scallop seafood seitan shrimp snapper sole squid calamari steak
-  tempeh tilapia tofu trout tuna veal venison yolk anchovy barramundi catfish flathead whiting oxtail pastrami
-  brie butter buttermilk camembert cheddar cheese colby cream creme curd custard edam feta fraiche frais fromage
-  ghee gouda gruyere halloumi kefir labneh margarine mascarpone milk breastmilk breast formula mozzarella paneer
-  parmesan queso quark ricotta skyr yoghurt yogurt yoghourt dairy almond cashew chia flax flaxseed hazelnut hemp
-  linseed macadamia nut peanut pecan pistachio sesame tahini walnut soy soya amaranth barley bran buckwheat bulgur
-  cereal cornmeal couscous farro flour freekeh grain granary granola millet muesli multigrain oat oatmeal polenta
-  porridge quinoa rice rye semolina sorghum spelt tapioca sago teff wheat wholegrain wholemeal wholewheat basmati
-  basil cardamom chive cilantro cinnamon cocoa coriander cumin dill herb mint nutmeg oregano paprika parsley
-  rosemary saffron sage salt spice sugar thyme turmeric vanilla vinegar oil honey maple syrup jam jelly marmalade
-  ketchup mayo mayonnaise mustard gravy sauce relish chutney salsa pesto marinara passata aioli ranch stock broth
+  acai adzuki aioli almond amaranth anchovy apple applesauce apricot artichoke arugula asparagus aubergine avo
+  avocado bacon bamboo banana barley barramundi basil basmati bass bean beansprout beef beet beetroot berry
+  blackberry blackcurrant blueberry bok borlotti bran breast breastmilk brie brisket broccoli broccolini broth
+  brussel brussels buckwheat bulgur butter buttermilk butternut cabbage calamari camembert cannellini
+  cantaloupe capsicum cardamom carrot cashew cassava catfish cauli cauliflower celeriac celery cereal chard
+  cheddar cheese cherry chia chickpea chikoo chili chilli chive choi chorizo choy chutney cilantro cinnamon
+  citrus clam clementine cob cocoa coconut cod colby collard coriander corn cornmeal courgette couscous
+  cranberry cream creme cress cucumber cumin curd currant custard cutlet daikon dairy date dill dragonfruit
+  drumstick durian edam edamame egg eggplant endive farro fava feijoa fennel feta fig filet fillet flathead
+  flax flaxseed floret flounder flour formula fraiche frais freekeh fromage fruit gammon garlic ghee gherkin
+  ginger gooseberry gouda gourd grain granary granola grape grapefruit gravy gruyere guava haddock hake
+  halibut halloumi ham haricot hazelnut hemp herb herring honey honeydew jackfruit jam jelly jicama kabocha
+  kale kefir ketchup kipper kiwi kiwifruit kohlrabi kumara labneh leek legume lemon lentil lettuce lima lime
+  linseed longan lotus lychee macadamia mackerel maize mandarin mangetout mango mangoes maple margarine
+  marinara marmalade marrow mascarpone mayo mayonnaise meat meatball meatloaf melon milk millet mince mint
+  mozzarella muesli mulberry multigrain mung mushroom mussel mustard mutton nectarine nori nut nutmeg oat
+  oatmeal oil okra olive onion orange oregano oxtail oyster pak paneer papaya paprika parmesan parsley parsnip
+  passata passion passionfruit pastrami pawpaw pea peach peanut pear pecan pepper pepperoni persimmon pesto
+  pickle pineapple pinto pistachio plaice plantain plum polenta pollock pomegranate pomelo pork porridge
+  potato potatoes prawn prosciutto prune pumpkin quark queso quince quinoa quorn radish raisin ranch raspberry
+  relish rhubarb rice ricotta rockmelon rosemary rutabaga rye saffron sage sago salad salami salmon salsa salt
+  sardine satsuma sauce sausage scallion scallop seafood seitan semolina sesame shallot shrimp skyr snapper
+  sole sorghum soy soya spelt spice spinach spud squid steak stock strawberry sugar sultana swede sweetcorn
+  syrup tahini tamarind tangerine tapioca taro teff tempeh thyme tilapia tofu tomato tomatoes trout tuna
+  turmeric turnip ube vanilla veal veg vegetable veggie vegie venison vinegar walnut watercress watermelon
+  wheat whiting wholegrain wholemeal wholewheat yam yoghourt yoghurt yogurt yolk yuca zucchini
 `;
 
 export const dishes = `
-  bagel baguette bap biscuit bickie bikkie bread breadstick brioche brownie bun cake candy caramel cheesecake choc
-  chocolate ciabatta cobbler cookie cornbread cornflake crepe crispbread croissant crouton crumpet crust cupcake
-  dessert donut doughnut flapjack focaccia frosting fudge gelato gingerbread graham icecream icing jello lamington
-  loaf lolly lollipop macaron marshmallow meringue mousse muffin oatcake pancake pastry pavlova pie pikelet popcorn
-  popsicle pretzel pudding pud puff ricecake rusk scone shortbread sorbet sourdough sundae tart tiramisu toastie
-  trifle wafer waffle bar bark baton banger burger cheeseburger hamburger hotdog casserole chip chowder coleslaw
-  slaw compote coulis croquette dumpling fishcake frittata fritter goujon gratin grits hash hotpot nugget omelet
-  omelette pasty patty puree quiche rissole sandwich sanga sarnie butty schnitzel skewer soup stew tender wedge
-  yorkshire yorkie stroganoff goulash gumbo jambalaya ratatouille souffle fondue parmi parma snag damper benedict
-  alfredo arancini bol bolognese bruschetta calzone cannelloni carbonara farfalle fettuccine fusilli gnocchi lasagna
-  lasagne linguine mac macaroni minestrone orzo pasta pastina penne pizza margherita ragu ravioli rigatoni risotto
-  rotini spag spaghetti tagliatelle tortellini orecchiette parmigiana panini cacciatore napolitana
-  arepa arroz atole burrito caldo carne carnitas ceviche chilaquiles churro con de empanada enchilada fajita feijoada
-  feijao flan frijoles gazpacho guacamole guac horchata huevos leche nacho paella pao picadillo pollo pozole pupusa
-  quesadilla queijo rancheros refried sancocho sopa fideo taco tamale tortilla tostada tostones albondigas elote
-  aloo appam bhaji bhindi biryani chaat chai chana chapati chapatti chawal cheela chilla chole curry daal dahi dal
-  dalia dhal dahl dhokla dosa dosai gobi halwa halva idli idly jalebi jeera kadhi keema kheer khichdi khichri kichdi
-  kitchari kofta korma kulfi ladoo laddu lassi makhana makhani masala masoor matar methi moong murgh naan pakora
-  palak papad paratha payasam poha pongal poppadom pulao pilau puri poori ragi raita rajma rasam roti saag sabzi
-  sabji sambar samosa suji sooji tandoori thepla tikka tikki toor upma uttapam vada besan gulab jamun haleem
-  adobo bao banh baozi bento bibimbap bulgogi cha char chow congee cuon dashi dim sum donburi fan foo gai gimbap
-  kimbap goreng gyoza japchae jiaozi jjigae jook juk katsu kimchi laksa lemak lugaw lumpia mandu mantou mapo mee
-  mein mi miso mochi nasi natto okayu okonomiyaki onigiri pancit pho ramen rendang sashimi satay sinigang siu soba
-  somen sushi sukiyaki tamago tamagoyaki tempura teriyaki tinola tom tonkatsu tteok tteokbokki udon wonton yakisoba
-  yakitori vermicelli hainanese kung chawanmushi bubur champorado khao massaman
-  baba ganoush ghanoush baklava borek dolma falafel fattoush flatbread ful medames gozleme gyro harira houmous hummus
-  hommus kebab kibbeh kofte koshari lavash manakish menemen molokhia moussaka mujadara pilaf pita pitta shakshuka
-  shawarma souvlaki spanakopita tabbouleh tabouli tagine tahdig tzatziki zaatar avgolemono ghormeh
-  ackee akara amala banku bobotie callaloo chakalaka eba egusi ewedu fufu garri githeri injera jerk jollof kenkey
-  mandazi matoke mealie moi moin ogi pap sadza saltfish shiro sukuma wiki suya ugali uji waakye wat wot doro misir
-  blini blintz borscht bratwurst challah colcannon haggis kasha kielbasa kugel latke matzo matzah pelmeni pierogi
-  rosti sauerkraut spaetzle spatzle strudel syrniki varenyky neeps tatties bircher poutine kedgeree croque au
-  cheerio weetabix weetbix weet bix brek shreddies krispies marmite vegemite nutella babybel bamba oreo ritz milo
-  petits petit filous yoplait organix gerber ella heinz hipp aptamil similac enfamil kendamil pirouette melty tim tam
-  babyccino babycino cocoa coffee cordial juice latte cappuccino lemonade milkshake smoothie soda tea wine beer
+  ackee adobo akara albondigas alfredo aloo amala appam aptamil arancini arepa arroz atole au avgolemono baba
+  babybel babyccino babycino bagel baguette baklava bamba banger banh banku bao baozi bap bar bark baton beer
+  benedict bento besan bhaji bhindi bibimbap bickie bikkie bircher biryani biscuit bix blini blintz bobotie
+  bol bolognese borek borscht bratwurst bread breadstick brek brioche brownie bruschetta bubur bulgogi bun
+  burger burrito butty cacciatore cake caldo callaloo calzone candy cannelloni cappuccino caramel carbonara
+  carne carnitas casserole ceviche cha chaat chai chakalaka challah champorado chana chapati chapatti char
+  chawal chawanmushi cheela cheerio cheeseburger cheesecake chilaquiles chilla chip choc chocolate chole chow
+  chowder churro ciabatta cobbler cocoa coffee colcannon coleslaw compote con congee cookie cordial cornbread
+  cornflake coulis crepe crispbread croissant croque croquette crouton crumpet crust cuon cupcake curry daal
+  dahi dahl dal dalia damper dashi de dessert dhal dhokla dim dolma donburi donut doro dosa dosai doughnut
+  dumpling eba egusi ella elote empanada enchilada enfamil ewedu fajita falafel fan farfalle fattoush feijao
+  feijoada fettuccine fideo filous fishcake flan flapjack flatbread focaccia fondue foo frijoles frittata
+  fritter frosting fudge fufu ful fusilli gai ganoush garri gazpacho gelato gerber ghanoush ghormeh gimbap
+  gingerbread githeri gnocchi gobi goreng goujon goulash gozleme graham gratin grits guac guacamole gulab
+  gumbo gyoza gyro haggis hainanese haleem halva halwa hamburger harira hash heinz hipp hommus horchata hotdog
+  hotpot houmous huevos hummus icecream icing idli idly injera jalebi jambalaya jamun japchae jeera jello jerk
+  jiaozi jjigae jollof jook juice juk kadhi kasha katsu kebab kedgeree keema kendamil kenkey khao kheer
+  khichdi khichri kibbeh kichdi kielbasa kimbap kimchi kitchari kofta kofte korma koshari krispies kugel kulfi
+  kung laddu ladoo laksa lamington lasagna lasagne lassi latke latte lavash leche lemak lemonade linguine loaf
+  lollipop lolly lugaw lumpia mac macaron macaroni makhana makhani manakish mandazi mandu mantou mapo
+  margherita marmite marshmallow masala masoor massaman matar matoke matzah matzo mealie medames mee mein
+  melty menemen meringue methi mi milkshake milo minestrone misir miso mochi moi moin molokhia moong moussaka
+  mousse muffin mujadara murgh naan nacho napolitana nasi natto neeps nugget nutella oatcake ogi okayu
+  okonomiyaki omelet omelette onigiri orecchiette oreo organix orzo paella pakora palak pancake pancit panini
+  pao pap papad paratha parma parmi parmigiana pasta pastina pastry pasty patty pavlova payasam pelmeni penne
+  petit petits pho picadillo pie pierogi pikelet pilaf pilau pirouette pita pitta pizza poha pollo pongal
+  poori popcorn poppadom popsicle poutine pozole pretzel pud pudding puff pulao pupusa puree puri queijo
+  quesadilla quiche ragi ragu raita rajma ramen rancheros rasam ratatouille ravioli refried rendang ricecake
+  rigatoni risotto rissole ritz rosti roti rotini rusk saag sabji sabzi sadza saltfish sambar samosa sancocho
+  sandwich sanga sarnie sashimi satay sauerkraut schnitzel scone shakshuka shawarma shiro shortbread shreddies
+  similac sinigang siu skewer slaw smoothie snag soba soda somen sooji sopa sorbet souffle soup sourdough
+  souvlaki spaetzle spag spaghetti spanakopita spatzle stew stroganoff strudel suji sukiyaki sukuma sum sundae
+  sushi suya syrniki tabbouleh tabouli taco tagine tagliatelle tahdig tam tamago tamagoyaki tamale tandoori
+  tart tatties tea tempura tender teriyaki thepla tikka tikki tim tinola tiramisu toastie tom tonkatsu toor
+  tortellini tortilla tostada tostones trifle tteok tteokbokki tzatziki udon ugali uji upma uttapam vada
+  varenyky vegemite vermicelli waakye wafer waffle wat wedge weet weetabix weetbix wiki wine wonton wot
+  yakisoba yakitori yoplait yorkie yorkshire zaatar
 `;
 
 export const mealsAndAmounts = `
-  breakfast brekkie brekky brunch dinner food lunch meal snack supper takeaway takeout buffet platter recipe
-  ingredient solids poach steam stewed saute sauteed braise blend dice season marinate scrambled whisked cooked
-  spoonful handful mouthful bowlful cupful plateful forkful teaspoon tablespoon tsp tbsp portion serving helping
-  chunk strip sliver segment spear dollop morsel scrap smidge pinch slab gram gm ml mls oz ounce fl litre liter
-  pint pound lb kg cm km medium
+  blend bowlful braise breakfast brekkie brekky brunch buffet chunk cm cooked cupful dice dinner dollop fl
+  food forkful gm gram handful helping ingredient kg km lb liter litre lunch marinate meal medium ml mls
+  morsel mouthful ounce oz pinch pint plateful platter poach portion pound recipe saute sauteed scrambled
+  scrap season segment serving slab sliver smidge snack solids spear spoonful steam stewed strip supper
+  tablespoon takeaway takeout tbsp teaspoon tsp whisked
 `;

@@ -1,114 +1,142 @@
 // Everyday words: the people, places and things of a child's day. Regular endings are implied.
 
 export const people = `
-  adult aunt auntie aunty baby babysitter bestie boy bro brother bub bubba bubby bud buddy carer caregiver child
-  children childminder classmate coach cousin crew dad dada daddy daughter dude educator family father fella folk
-  friend gal gang gentleman girl godfather godmother godparent gramps gran grandad granddad grandma grandmother
-  grandfather grandpa grandparent granny grammy grownup guest guy host human husband hubby kid kiddo kiddie lad
-  lady lass madam mam mama mamma mammy man men mate mister mom momma mommy mother mum mumma mummy nan nana nanna
-  nanny neighbour neighbor nephew newborn niece nonna nonno oma opa abuela abuelo pa pal papa parent partner
-  people person pop poppy relative sibling sir sis sister sitter son soul staff stranger sweetheart sweetie teacher
-  teen teenager toddler tot triplet twin uncle visitor wife woman women keyworker infant darling poppet munchkin
-  artist assistant astronaut baker ballerina barber barista binman binmen builder butcher captain cashier chef
-  clown conductor cowboy customer detective engineer farmer firefighter fireman firemen guard hairdresser
-  instructor keeper king librarian lifeguard magician mailman mechanic musician officer passenger pilot pirate
-  plumber police policeman postie postman prince princess queen ranger scientist shopkeeper soldier superhero
-  superheroes superstar waiter waitress wizard witch angel elf elves fairy ghost goblin gnome knight mermaid
-  monster ninja robot santa snowman snowmen troll unicorn vampire zombie alien dragon diva boss critic thief
-  rascal terror trooper gremlin menace chatterbox bookworm daredevil shepherd scarecrow garbo tradie electrician
+  abuela abuelo acrobat actor adult alien angel artist assistant astronaut aunt auntie aunty baby babysitter
+  baker ballerina barber barista bestie binman binmen bookworm boss boy bride bridesmaid bro brother bub bubba
+  bubbe bubby bubs bud buddy builder butcher captain caregiver carer cashier chap chatterbox cheeky chef child
+  childminder children classmate clerk clown coach comedian companion conductor cousin cowboy cowgirl crew
+  critic crossing customer dad dada daddy dadi dancer daredevil darling daughter detective director diva
+  dragon dude duo educator elder electrician elf elves engineer fairy family farmer father fella firefighter
+  fireman firemen folk friend gal gang garbo genie gentleman ghost giant gigi girl gnome goblin godfather
+  godmother godparent grammy gramps grampy gran grandad grandchild grandchildren granddad granddaughter
+  grandfather grandkid grandma grandmother grandpa grandparent grandpop grandson granny gremlin groom grownup
+  guard guest guy hairdresser host hubby human husband infant instructor janitor keeper keyworker kid kiddie
+  kiddo king knight lad lady lass librarian lifeguard lola lolo madam magician mailman mam mama mamma mammy
+  man mate mayor mechanic meemaw men menace mermaid mimi mister mom momma mommy monster mother mum mumma mummy
+  munchkin musician nan nana nani nanna nanny neighbor neighbour nephew newborn niece ninja nonna nonno
+  officer oma opa pa pal papa parent partner passenger pastor pawpaw peanut people person pilot pirate plumber
+  police policeman pop poppa poppet poppy pops postie postman priest prince princess principal professor queen
+  rabbi ranger rascal relative robot sailor santa scarecrow scientist shepherd sheriff shopkeeper sibling
+  sidekick sir sis sister sitter snowman snowmen soldier son soul squad staff stepdad stepmom stepmum stranger
+  superhero superheroes superstar sweetheart sweetie teacher teen teenager terror thief tia tio toddler tot
+  tourist tradie tribe trio triplet troll trooper twin uncle unicorn vampire vet vicar villager visitor waiter
+  waitress wife witch wizard woman women yiayia zayde zombie
 `;
 
 export const animals = `
-  alligator alpaca animal ant ape badger bat bear beaver bee beetle bird birdie budgie buffalo bug bull bumblebee
-  bunny butterfly calf calves camel cat caterpillar cheetah chick chicken chimp chipmunk chook cockatoo cow crab
-  creature cricket critter crocodile croc crow cub deer dino dinosaur dog doggy doggie dolphin donkey dove
-  dragonfly duck duckling eagle echidna eel elephant emu ferret firefly fish flamingo foal fox frog frogspawn
-  galah gecko gerbil giraffe goanna goat goldfish goose geese gorilla grasshopper guinea gull hamster hare hawk
-  hedgehog hen heron hippo horse horsey hummingbird ibis insect jellyfish joey kangaroo kitten kitty koala
-  kookaburra labrador ladybird ladybug lamb lemur leopard lion lizard llama lobster lorikeet magpie meerkat
-  minibeast mole monkey moose mosquito moth mouse mice newt octopus ostrich otter owl panda parrot peacock pelican
-  penguin pig piggy piglet pigeon platypus polar pony poodle possum pup puppy rabbit raccoon rat reindeer reptile
-  rex rhino robin rooster seagull seahorse seal shark sheep skunk sloth slug snail snake sparrow spider squirrel
-  starfish stegosaurus stingray swan tadpole tiger toad tortoise triceratops turkey turtle wallaby walrus wasp
-  whale wolves wombat woodlouse woodlice woodpecker worm zebra paw tail wing beak feather fur whisker claw horn
-  trunk hoof baa ribbit cluck neigh rawr vroom choo brum nee naw wildlife kennel leash web cobweb roly poly
+  alligator alpaca animal ant anteater antelope ape armadillo axolotl baa baboon badger bat beagle beak bear
+  beast beaver bee beetle bird birdie bison brum budgie buffalo bug bull bulldog bumblebee bunny butterfly
+  calf calves camel canary capybara cardinal cat caterpillar cattle centipede chameleon cheetah chick chicken
+  chimp chimpanzee chipmunk choo chook cicada claw cluck cobweb cockapoo cockatoo cockerel collie corgi cow
+  coyote crab creature cricket critter croc crocodile crow cub cuckoo dachshund deer dingo dino dinosaur dog
+  doggie doggy dolphin donkey dove dragonfly duck duckling eagle echidna eel elephant elk emu ewe fawn feather
+  ferret finch firefly fish flamingo flock foal fox frog frogspawn fur galah gazelle gecko geese gerbil
+  giraffe goanna goat goldfish goose gorilla grasshopper greyhound guinea gull guppy hamster hare hawk
+  hedgehog hen herd heron hippo hoof horn horse horsey hummingbird husky hyena ibis iguana insect jaguar jay
+  jellyfish joey kangaroo kennel kitten kitty koala kookaburra labrador ladybird ladybug lamb leash lemur
+  leopard lion lizard llama lobster lorikeet magpie mallard mammoth manatee meerkat mice minibeast mole monkey
+  moose mosquito moth mouse mule narwhal naw nee neigh newt octopus orangutan orca ostrich otter owl panda
+  parakeet parrot paw peacock pelican penguin pheasant pig pigeon piggy piglet platypus polar poly pony poodle
+  porcupine possum puffin pug pup puppy quokka rabbit raccoon rat raven rawr reindeer reptile retriever rex
+  rhino ribbit robin roly rooster seagull seahorse seal shark sheep skunk sloth slug snail snake spaniel
+  sparrow spider squirrel starfish starling stegosaurus stingray swan tadpole tail terrier tiger toad tortoise
+  toucan triceratops trunk turkey turtle vroom wallaby walrus wasp web whale whisker wildlife wing wolves
+  wombat woodlice woodlouse woodpecker worm wren yak yeti zebra
 `;
 
 export const play = `
-  album app ball ballet balloon band banner baseball basketball bead beanbag bell bike bicycle bingo binoculars
-  block book bouncer bouncy bowling brick bubble camera card cardboard carousel cartoon castle catch cd chalk
-  channel chess clay collage comic confetti costume craft crayon crown cube cymbal den dice disco doll dollhouse
-  dolly domino dominoes dough duplo easel figure figurine firework flag flashcard flute foam football footy footie
-  fort frame frisbee game gift glitter golf guitar gym gymnastics hammock handprint footprint fingerprint harmonica
-  hockey hoop hopscotch hula ink instrument ipad jigsaw jumperoo karaoke karate kazoo keyboard kite lantern lego
-  loom lovey magazine magnet magna magnatile mallet map maraca marble marker mask mat maze medal microphone mic
-  mobile movie music netflix noodle orchestra origami pad panto pantomime paintbrush paper parachute peekaboo peg
-  pen pencil photo photograph piano pic picture pinata pinwheel plasticine playdough playdoh doh playmat playpen
-  playhouse plush plushie podcast pom pompom poster puppet puzzle racket radio rattle recorder ribbon rocket rope
-  roundabout rugby sandbox sandcastle sandpit scissors scooter scrapbook screen seek seesaw selfie sequin shaker
-  shovel skateboard skittle sled sledge sleigh slime snowball soccer song sorter spade sparkler sprinkler stencil
-  sticker streamer string stuffie stuffy stuffed sword tambourine tape teddy teepee teether telescope television
-  telly tennis tent ticket tinsel token tonie tower toy track trampoline treasure treehouse tricycle trike trophy
-  trumpet tunnel tutu ukulele video violin walker wand watercolour watercolor xylophone yoga youtube zipline
-  peppa bluey elmo cocomelon gruffalo disney wiggle incy wincy itsy bitsy humpty dumpty hokey cokey pokey macdonald
-  mcdonald pikler montessori tuff busy posting colouring coloring netball softball tee frisbee playlist audiobook
-  bauble ornament decoration stocking wreath bunting cracker goodie goody souvenir postcard envelope parcel package
+  album app audiobook ball ballet balloon band banner baseball basketball bauble bead beanbag bell bicycle
+  bike bingo binoculars bitsy block bluey book bouncer bouncy bowling brick bubble bunting busy camera card
+  cardboard carousel cartoon castle catch cd chalk channel chess clay cocomelon cokey collage coloring
+  colouring comic confetti costume cracker craft crayon crown cube cymbal decoration den dice disco disney doh
+  doll dollhouse dolly domino dominoes dough dumpty duplo easel elmo envelope figure figurine fingerprint
+  firework flag flashcard flute foam football footie footprint footy fort frame frisbee game gift glitter golf
+  goodie goody gruffalo guitar gym gymnastics hammock handprint harmonica hockey hokey hoop hopscotch hula
+  humpty incy ink instrument ipad itsy jigsaw jumperoo karaoke karate kazoo keyboard kite lantern lego loom
+  lovey macdonald magazine magna magnatile magnet mallet map maraca marble marker mask mat maze mcdonald medal
+  mic microphone mobile montessori movie music netball netflix noodle orchestra origami ornament package pad
+  paintbrush panto pantomime paper parachute parcel peekaboo peg pen pencil peppa photo photograph piano pic
+  picture pikler pinata pinwheel plasticine playdoh playdough playhouse playlist playmat playpen plush plushie
+  podcast pokey pom pompom postcard poster posting puppet puzzle racket radio rattle recorder ribbon rocket
+  rope roundabout rugby sandbox sandcastle sandpit scissors scooter scrapbook screen seek seesaw selfie sequin
+  shaker shovel skateboard skittle sled sledge sleigh slime snowball soccer softball song sorter souvenir
+  spade sparkler sprinkler stencil sticker stocking streamer string stuffed stuffie stuffy sword tambourine
+  tape teddy tee teepee teether telescope television telly tennis tent ticket tinsel token tonie tower toy
+  track trampoline treasure treehouse tricycle trike trophy trumpet tuff tunnel tutu ukulele video violin
+  walker wand watercolor watercolour wiggle wincy wreath xylophone yoga youtube zipline
 `;
 
 export const places = `
-  airport aisle allotment alley apartment aquarium arcade avenue backyard bakery balcony bank barn basement bay
-  beach bench boardwalk bookshop bookstore bridge building bush cabin cafe cafeteria campsite canal carpark
-  cathedral cave checkout childcare church cinema circus city classroom cliff coast college community cottage
-  counter country countryside court courtyard creche creek cubby curb dam daycare deck deli desert diner dock
-  downtown driveway dune elevator entry escalator factory fairground farm fence field footpath forest fountain
-  gallery garage garden gate greenhouse grocery ground hall harbour harbor highway hill home hotel house hut
-  island jetty jungle kerb kinder kindergarten kindy lake lane lawn library lighthouse lobby mall marina market
-  meadow mosque motorway mountain museum neighbourhood neighborhood nursery oasis ocean office orchard paddock
-  palace park path patio pavement pier pitch platform playground playgroup playroom playschool plaza pond pool
-  porch preschool promenade pub ramp reception reserve restaurant river road rockpool sanctuary school sea seaside
-  shed shelter shore sidewalk site slope stable stadium stall station stream street studio supermarket synagogue
-  temple terrace theatre theater town valley veranda verandah village waterfall wood woodland yard zoo safari
-  aeroplane airplane boat buggy bulldozer bus cab camper canoe capsule car caravan carriage carrier cart carseat
-  cement crane digger dumper engine excavator firetruck flight forklift helicopter jeep jet kayak lorry metro
-  motorbike motorcycle mower lawnmower plane pram pushchair railway ship siren sling spaceship stroller submarine
-  subway taxi tire tyre tractor traffic trailer train tram trolley truck tube ute van vehicle wagon wheel
-  wheelbarrow windscreen windshield wiper seatbelt commute carwash petrol mailbox postbox letterbox lamppost statue
-  acorn air autumn blossom bloom bluebell bonfire boulder branch breeze bulb buttercup cactus campfire chestnut
-  clover cloud compost cone conker daffodil daisy dandelion dew dirt drip dust earth fern fire flower fog frost
-  grass gravel hay heat heatwave hedge hole ice icicle leaf leaves lightning moon moss mud mulch oak pebble petal
-  pine pinecone planet puddle rain rainbow raindrop root rose sand seashell seaweed seed seedling shell sky snow
-  snowflake soil spring star stone storm stump summer sun sunflower sunlight sunrise sunset sunshine thunder
-  thunderstorm tide tree tulip twig weather weed wind winter gumnut downpour picnic barbecue barbie north south
-  east west
+  abbey acorn acre aeroplane air airfield airplane airport aisle algae alley allotment apartment aquarium
+  arcade arch arena ashore auditorium autumn avenue backyard bakery balcony bank barbecue barbie barge barn
+  basement bay bayou beach bench birch blizzard bloom blossom bluebell boardwalk boat bog bonfire bookshop
+  bookstore booth boulder bramble branch breeze bridge brook buggy building bulb bulldozer bungalow bus bush
+  buttercup cab cabin cactus cafe cafeteria camper campfire campsite canal canoe canteen canyon capsule car
+  caravan carpark carriage carrier carseat cart carwash cathedral cave cedar cement chapel checkout chestnut
+  childcare church cinema circus city classroom cliff cloud clover coast college community commute compost
+  cone conker coral cottage counter country countryside court courtyard cove crane creche creek crocus
+  crosswalk crystal cubby cul curb daffodil daisy dam dandelion daycare deck deli desert dew digger diner dirt
+  ditch dock downpour downtown drip driveway dumper dune dust earth east elevator engine entry escalator
+  estate eucalyptus excavator factory fairground farm fence fern field fire firetruck flight flower fog
+  footpath forest forklift fossil fountain foyer freeway frost galaxy gallery garage garden gate gazebo gorge
+  grass gravel greenhouse grocery grotto ground grove gumnut hail hall harbor harbour hay heat heatwave hedge
+  helicopter highway hill hole holly home horizon hotel house hut hydrant ice icicle intersection island ivy
+  jacaranda jeep jet jetty jungle kayak kerb kinder kindergarten kindy kiosk lagoon lake lamppost landscape
+  lane lawn lawnmower leaf leaves letterbox library lighthouse lightning lily lobby lodge lorry mailbox mall
+  marina market marsh meadow metro mill minibus minivan mist moon mosque moss motel motorbike motorcycle
+  motorway mound mountain mower mud mulch museum neighborhood neighbourhood nettle north nursery oak oasis
+  ocean office orchard orchid oval paddock palace pansy park pasture path patio pavement pavilion pebble petal
+  petrol picnic pier pine pinecone pit pitch plane planet planetarium platform playground playgroup playroom
+  playschool plaza pond pool porch port postbox prairie pram preschool promenade pub puddle pushchair quay
+  raft railway rain rainbow raindrop ramp ranch reception reef reserve restaurant rink ripple river road
+  rockpool rodeo root rose runway safari salon sanctuary sand scaffold school sea seashell seaside seatbelt
+  seaweed seed seedling servo shed shell shelter ship shore shrub shuttle sidewalk siren site sky sleet sling
+  slope slush snow snowflake soil south spaceship spring stable stadium stall star station statue stem stone
+  storm straw stream street stroller studio stump submarine subway summer sun sunflower sunlight sunrise
+  sunset sunshine supermarket suv swamp synagogue taxi temple terrace theater theatre thistle thorn thunder
+  thunderstorm tide tire tobaggan toboggan town tractor traffic trailer train tram tree trolley trough truck
+  tube tulip turf twig tyre universe ute valley van vehicle veranda verandah village vine volcano wagon
+  waterfall wattle weather weed west wharf wheel wheelbarrow willow wind windmill windscreen windshield winter
+  wiper wood woodland yard zoo
 `;
 
 export const home = `
-  alarm appliance armchair backpack bag banister basin basket bassinet bath bathroom bathtub battery beaker bed
-  bedding bedroom bin binky blanket blankie blankey blender blind bookcase bookshelf booster bottle bowl box broom
-  bucket button cabinet cable calendar candle cap carpet carton ceiling chain chair chart chimney chopstick clock
-  closet cloth coaster coin colander comforter computer container cord cot couch cradle crate crib crumb cup
-  cupboard curtain cushion cutlery cutter desk dining dish dishwasher door doorbell doorway doorstep drain drawer
-  dresser dryer dummy dustpan duvet equipment faucet fireplace flannel flashlight flask floor flowerpot foil
-  fork freezer fridge furniture garbage glass hairbrush hairdryer hallway hammer hamper hanger headphones heater
-  highchair hoover hose household jar jug junk kettle key kit kitchen knife knives knob ladder ladle lamp laptop
-  latch laundry lid litter loo lunchbox luggage machine mail mattress metal microwave mirror mitt monitor moses mug
-  muslin nail napkin newspaper nightlight notebook ottoman oven paci pacifier packet pail pan pantry peeler phone
-  pillow pipe plastic plate pole pot potty pouch purse quilt rack radiator rag rail receipt remote roof room
-  rubber rubbish rug ruler sack saucepan saucer screwdriver seat shampoo conditioner sheet shelf shelves sieve
-  sippy soap sofa soother spatula speaker sponge spoon spout stair staircase stool stove straw suds suitcase
-  sunscreen suncream sunblock table tablecloth tablet tank teapot teat thermos tile timer tin tissue toilet tongs
-  tool toolbox toothbrush toothpaste torch towel trash tray tub tupperware umbrella utensil vase wall wallet
-  wardrobe washcloth water window windowsill wire wool wrapper yarn cotton fabric velcro flap lever slot strap
-  apron babygro backwards bandana bathers beanie bib bodysuit bonnet boot bracelet braid cape cardi cardigan
-  clothes clothing coat collar cuff diaper dungarees earring fleece frock gear gown glove goggles gumboot handbag
-  hat headband heel helmet hood hoodie jacket jammies jeans jersey jewellery jewelry jumper jumpsuit knickers lace
-  leggings leotard lipstick makeup mitten nappy necklace nightie onesie outfit overalls pajamas pants pjs pocket
-  poncho pullup pyjamas raincoat robe romper sandal scarf scarves shirt shoe shoelace shorts singlet skirt
-  sleepsuit sleeve slipper smock sneaker snowsuit sock suit sunglasses sunhat sunnies sweater sweatshirt swimmers
-  swimsuit tiara tights togs trainer trousers tshirt undies underpants underwear uniform vest waterproof wellie
-  wellies welly wellington wig zipper glasses armband floatie floaty bobble hairband hairclip scrunchie
-  hair haircut hairdo hairstyle bangs fringe pigtail ponytail plait beard moustache mustache mohawk eyebrow eyelash
-  lashes dimple freckle fist palm forearm thigh body self piggyback somersault cartwheel handstand commando
-  head forehead face cheek chin eye ear nose mouth lip tongue tooth teeth neck shoulder arm elbow wrist hand finger
-  thumb tummy belly bum butt leg knee ankle foot feet toe poo poop wee pee fart toot blowout poonami bedhead
+  aid airer alarm alcove ankle anorak apparatus appliance apron arm armband armchair armful armpit arrow attic
+  awning axe babygro backpack backwards bag bandana bangs banister barrel barrette basin basket bassinet bath
+  bathers bathroom bathtub battery beaker beanie beard bed bedding bedhead bedroom belly bib bin binky
+  blackboard blade blanket blankey blankie blender blind blouse blowout bobble body bodysuit bonnet bookcase
+  bookmark bookshelf booster boot booth bottle bouquet bowl box bra bracelet braid brake briefcase broom
+  bucket bum bunk butt button cabinet cable cage calendar candle cane canopy canvas cap cape cardboard cardi
+  cardigan carpet carton cartwheel ceiling cellar chain chair chalkboard chart cheek chime chimney chin china
+  chopstick cloak clock closet cloth clothes clothing clutter coal coaster coat coin colander collar comforter
+  commando computer conditioner container cooker cord cork corridor cossie cot cotton couch cradle crate crib
+  crockery crumb cubicle cuff cup cupboard curtain cushion cutlery cutter dart deodorant desk detergent diaper
+  dimple dining dish dishcloth dishwasher doona door doorbell doormat doorstep doorway drain drawer dresser
+  dryer duffel dummy dungarees dustbin dustpan duvet ear earring elastic elbow equipment esky eye eyebrow
+  eyelash eyelid fabric face fan fart faucet feet finger fingernail fireplace fist flannel flap flashlight
+  flask fleece floatie floaty floor flowerpot foil foot forearm forehead fork freckle freezer fridge fringe
+  frock furniture fuzz gadget garbage garland gear gem glass glasses glider globe glove goggles gown gumboot
+  gutter hair hairband hairbrush hairclip haircut hairdo hairdryer hairstyle hallway hammer hamper hand
+  handbag handkerchief handstand hanger hankie hat hatch head headband headphones heater heel helmet highchair
+  hinge hob hood hoodie hoover hose household igloo jacket jammies jar jeans jersey jewel jewellery jewelry
+  jug jumper jumpsuit junk kettle key keyring kit kitchen knee knickers knife knives knob knot lace ladder
+  ladle lamp lappy laptop lashes latch laundry leather ledge leg leggings leotard lever lid lint lip lipstick
+  litter loft loo loofah luggage lunchbox machine mail makeup mantel mantelpiece mattress mesh metal microwave
+  mirror mitt mitten mohawk monitor moses moustache mouth mug muslin mustache nail napkin nappy neck necklace
+  net newspaper nightie nightlight nook nose notebook oar onesie ottoman outfit oven overalls paci pacifier
+  packet padlock pail pajamas palm pan panel pantry pants parka patch pearl pee peeler phone piggyback pigtail
+  pillow pillowcase pipe pjs plait plank plaque plastic plate pocket pole poncho ponytail poo poonami poop pot
+  potty pouch pulley pullup purse pyjamas quilt rack radiator rag rail railing raincoat rashie receipt
+  recliner refrigerator remote rim robe rod romper roof room rubber rubbish rucksack rug ruler rung sack
+  sandal sash satchel saucepan saucer scarf scarves screwdriver scrunchie seat self shampoo shawl sheet shelf
+  shelves shield shirt shoe shoelace shorts shoulder shutter sieve silk sill silverware singlet sippy skillet
+  skirt slat sleepsuit sleeve slipper slot smock sneaker snowsuit soap sock socket sofa somersault soother
+  spatula speaker sponge spoon spout stair staircase stairgate steel stereo stool stove strap straw suds suit
+  suitcase sunblock suncream sunglasses sunhat sunnies sunscreen sweater sweatshirt swimmers swimsuit table
+  tablecloth tablet tank tarp tassel teabag teapot teat teeth thermos thigh thongs thumb tiara tights tile
+  timer tin tissue toe toenail togs toilet tongs tongue tool toolbox toot tooth toothbrush toothpaste torch
+  towel trackies trainer trainers trash tray trellis tripod trousers tshirt tub tummy tupperware tweezers
+  twine umbrella underpants underwear undies uniform urn utensil vase velcro vent vest wall wallet wardrobe
+  washcloth water waterproof wee wellie wellies wellington welly whiteboard wick wig window windowsill wire
+  wool worktop wrapper wrist yarn zipper
 `;

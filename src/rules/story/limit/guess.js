@@ -2,6 +2,8 @@ import { condition } from '../../../data/words/conditions.js';
 import { medicine } from '../../../data/words/medicines.js';
 import { conditionEndings, medicineEndings, notMisspellings } from '../../../data/words/spelling.js';
 import { entriesOf } from './phrases.js';
+import { isEverydayWord } from './vocabulary.js';
+import { NAME } from './words.js';
 
 const SHORTEST_GUESS = 7;
 const TWO_SLIPS_FROM = 10;
@@ -35,11 +37,22 @@ const termsOpeningLike = (word) => {
   return termsByOpening.get(word[0]) ?? [];
 };
 
-/** What an unlisted word stands for: a listed term that it misspells, or a list that its ending suggests. */
-export const guessTerm = (word) => {
-  if (word.length < SHORTEST_GUESS || ORDINARY.has(word) || ORDINARY.has(word.slice(0, -1))) return null;
+const closestTerm = (word) => {
   if (CONDITION_ENDING.test(word)) return '@condition';
   if (MEDICINE_ENDING.test(word)) return '@medicine';
-  const isClose = (term) => isWithin(term.length >= TWO_SLIPS_FROM ? 2 : 1, word, term);
+  const isClose = (term) =>
+    isWithin(Math.min(term.length, word.length) >= TWO_SLIPS_FROM ? 2 : 1, word, term);
   return termsOpeningLike(word).find(isClose) ?? null;
 };
+
+const isOrdinary = (word) => ORDINARY.has(word) || ORDINARY.has(word.slice(0, -1)) || isEverydayWord(word);
+
+/** What an unlisted word stands for: a listed term that it misspells, or a list that its ending suggests. */
+export const guessTerm = (word) => {
+  const term = word.length >= SHORTEST_GUESS ? closestTerm(word) : null;
+  return term && !isOrdinary(word) ? term : null;
+};
+
+/** An unlisted word that was typed with a capital is taken for a person, as the child's name would be. */
+export const guessName = (word, capitalised) =>
+  capitalised.has(word) && !isEverydayWord(word) ? NAME : null;

@@ -9,6 +9,7 @@ import * as harmless from '../../../data/words/harmless.js';
 import * as judgement from '../../../data/words/judgement.js';
 import * as medicines from '../../../data/words/medicines.js';
 import * as prognosis from '../../../data/words/prognosis.js';
+import * as stance from '../../../data/words/stance.js';
 
 /** Every list that the check reads, under the name by which other lists refer to it. */
 export const LEXICON = {
@@ -23,4 +24,5 @@ export const LEXICON = {
   ...judgement,
   ...advice,
   ...prognosis,
+  ...stance,
 };

@@ -1,4 +1,4 @@
-import { entriesOf, readStep } from './phrases.js';
+import { createPhraseIndex } from './phrase-index.js';
 import { CLAUSE_EDGE } from './words.js';
 
 // A mark says that a word or a list's phrase ("@symptom") starts at some position and stops before `end`.
@@ -20,7 +20,7 @@ const takeStep = (step, positions, words, marks) => {
     }
     let matched = false;
     for (const mark of marks[position]) {
-      if (!step.choices.includes(mark.name)) continue;
+      if (!step.choices.has(mark.name)) continue;
       matched = true;
       if (!step.forbidden) addOnce(reached, mark.end);
     }
@@ -30,40 +30,32 @@ const takeStep = (step, positions, words, marks) => {
 };
 
 // Carries every position reached so far through each step at once, so nothing ever backtracks.
-const endsOf = (phrase, start, words, marks) => {
+const endsOf = (steps, start, words, marks) => {
   let positions = [start];
-  for (let index = 1; index < phrase.parts.length && positions.length > 0; index += 1) {
-    phrase.steps[index] ??= readStep(phrase.parts[index]);
-    positions = takeStep(phrase.steps[index], positions, words, marks);
+  for (let index = 0; index < steps.length && positions.length > 0; index += 1) {
+    positions = takeStep(steps[index], positions, words, marks);
   }
   return positions;
 };
 
-const indexByFirstWord = (lists) => {
-  const index = new Map();
-  for (const [listName, list] of Object.entries(lists)) {
-    const name = `@${listName}`;
-    for (const entry of entriesOf(list)) {
-      const phrase = { name, parts: entry.split(' '), steps: [] };
-      for (const first of readStep(phrase.parts[0]).choices) {
-        if (index.has(first)) index.get(first).push(phrase);
-        else index.set(first, [phrase]);
-      }
+const addMarks = (here, phrases, from, words, marks) => {
+  for (const { name, steps } of phrases) {
+    for (const end of endsOf(steps, from, words, marks)) {
+      if (!here.some((known) => known.end === end && known.name === name)) here.push({ name, end });
     }
   }
-  return index;
 };
 
 const withoutFinalS = (word) => (word.length > 3 && /[^s]s$/.test(word) ? word.slice(0, -1) : null);
 
 /**
- * Makes a function that finds the phrases of the named lists in a sentence's words, and gives the marks
- * at each position. `guess(word)` may name one more word or list that a word stands for.
+ * Makes a function `(words, guess)` that finds the phrases of the named lists in a sentence, and gives the
+ * marks at each position. `guess(word)` may name a word or list that an unlisted word stands for.
  */
-export const createMatcher = (lists, guess = () => null) => {
+export const createMatcher = (lists) => {
   let index;
-  return (words) => {
-    index ??= indexByFirstWord(lists);
+  return (words, guess) => {
+    index ??= createPhraseIndex(lists);
     const marks = new Array(words.length + 1).fill([]);
     for (let start = words.length - 1; start >= 0; start -= 1) {
       const word = words[start];
@@ -75,11 +67,12 @@ export const createMatcher = (lists, guess = () => null) => {
       marks[start] = here;
       // `here` grows during the loop: a phrase just found may itself begin a longer one.
       for (const mark of here) {
-        for (const phrase of index.get(mark.name) ?? []) {
-          for (const end of endsOf(phrase, mark.end, words, marks)) {
-            if (here.some((known) => known.end === end && known.name === phrase.name)) continue;
-            here.push({ name: phrase.name, end });
-          }
+        const opening = index.openedBy(mark.name);
+        if (!opening) continue;
+        addMarks(here, opening.whateverFollows, mark.end, words, marks);
+        for (const next of marks[mark.end]) {
+          const phrases = opening.byNext.get(next.name);
+          if (phrases) addMarks(here, phrases, mark.end, words, marks);
         }
       }
     }

@@ -1,8 +1,9 @@
 // Reads the notation of the word lists in src/data/words/, which docs/stories.md describes.
 
+// The most words that each kind of gap may skip.
 const GAPS = new Map([
-  ['..', { gap: 3, crossesClauses: false }],
-  ['...', { gap: 9, crossesClauses: true }],
+  ['..', 3],
+  ['...', 9],
 ]);
 
 /** The entries of a list: one per comma or line. */
@@ -21,7 +22,8 @@ const inflect = (verb) => {
   return [verb, `${verb}es`, `${verb}ed`, `${verb}ing`, `${doubled}ed`, `${doubled}ing`];
 };
 
-const readChoices = (text) =>
+/** The words and lists of "a/b/cough+". */
+export const readChoices = (text) =>
   text.includes('+')
     ? text.split('/').flatMap((choice) => (choice.endsWith('+') ? inflect(choice.slice(0, -1)) : choice))
     : text.split('/');
@@ -31,11 +33,10 @@ export const readStep = (text) => {
   const forbidden = text.startsWith('!');
   const optional = text.endsWith('?');
   return {
-    gap: 0,
-    crossesClauses: false,
+    gap: GAPS.get(text) ?? 0,
+    crossesClauses: text === '...',
     forbidden,
     optional,
-    choices: GAPS.has(text) ? [] : readChoices(text.slice(forbidden ? 1 : 0, optional ? -1 : undefined)),
-    ...GAPS.get(text),
+    choices: new Set(readChoices(text.slice(forbidden ? 1 : 0, optional ? -1 : undefined))),
   };
 };

@@ -41,14 +41,39 @@ const hasEverydayStem = (word) =>
     return stems.some((candidate) => candidate.length >= SHORTEST_STEM && everyday.has(candidate));
   });
 
-/** Whether a lower-case word is in the everyday vocabulary, in any regular form, or drawn out ("sooo"). */
+const SHORTEST_HALF = 4;
+
+// Both halves must be whole words. Medical compounds ("threadworm") are caught by their own lists.
+const isCompound = (word) => {
+  for (let cut = SHORTEST_HALF; cut <= word.length - SHORTEST_HALF; cut += 1) {
+    if (everyday.has(word.slice(0, cut)) && hasEverydayStem(word.slice(cut))) return true;
+  }
+  return false;
+};
+
+/** Whether a lower-case word is in the everyday vocabulary, in any regular form or compound. */
 export const isEverydayWord = (word) => {
   everyday ??= wordSet(...[talk, things, foods].flatMap(Object.values));
-  if (hasEverydayStem(word) || SHORT_VERBS.test(word)) return true;
+  if (hasEverydayStem(word) || SHORT_VERBS.test(word) || isCompound(word)) return true;
   const variants = [
     word.replace(PREFIX, ''),
     word.replace(/(.)\1\1+/g, '$1'),
     word.replace(/(.)\1\1+/g, '$1$1'),
   ];
   return variants.some((variant) => variant !== word && hasEverydayStem(variant));
+};
+
+let concrete;
+
+/** Whether a word names an animal, toy, place, household thing or food. */
+export const isConcreteWord = (word) => {
+  concrete ??= wordSet(
+    things.animals,
+    things.play,
+    things.places,
+    things.home,
+    foods.ingredients,
+    foods.dishes,
+  );
+  return concrete.has(word) || concrete.has(word.replace(/e?s$/, '')) || concrete.has(word.replace(/s$/, ''));
 };

@@ -6,6 +6,8 @@ export const NUMBER = '#';
 export const NAME = 'someone';
 
 const TOKEN = /[A-Za-z]+(?:'[A-Za-z]+)?|\d+(?:[.,:]\d+)*(?:st|nd|rd|th)?|[,;:()!?.=&+%°—–→"]| - /g;
+// Emergency and advice numbers, unless they are part of an amount.
+const HELPLINE = /(^|[\s(])(?:111|911|999|000)\b(?![.,:]\d| ?(?:m[lgi]|mcg|g\b|cm|iu))/gi;
 const SYMBOLS = new Map([
   ['=', 'equals'],
   ['→', 'equals'],
@@ -30,7 +32,8 @@ const SHORTHAND = new Map(
 );
 const WORDLIKE_NAMES = new Set(entriesOf(namesThatAreWords));
 // What follows a name at the start of a sentence, but would not follow the word: "Will had", "Add's day".
-const AFTER_A_NAME = /^(?:'s\b|-[A-Z]| (?:had|has|was|is|and|began|ate|took|slept|woke|spent|[a-z]+ed)\b)/;
+const AFTER_A_NAME =
+  /^(?:'s\b|-[A-Z]| (?:had|has|was|is|and|also|then|began|ate|drank|took|slept|woke|spent|got|went|did|[a-z]+ed)\b)/;
 
 const tidy = (sentence) =>
   sentence
@@ -40,7 +43,7 @@ const tidy = (sentence) =>
     .replace(/[“”]/g, '"')
     .replace(/\b([ap])\.m\b\.?/gi, '$1m')
     .replace(/\b(drs?|mrs?|ms|vit|st)\./gi, '$1 ')
-    .replace(/\b(?:111|911|999|000)\b(?![.,:]\d| ?(?:ml|g|cm|min))/g, 'helpline');
+    .replace(HELPLINE, '$1helpline');
 
 const isTitleCase = (token) => /^[A-Z][a-z]/.test(token);
 
