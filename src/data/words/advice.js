@@ -51,6 +51,7 @@ export const advice = `
   need .. tummy time for, deep/bad/high enough for/to .. glue/@treatment/need, in @owner bottle @future help
   little and often, do not let @them scratch/pick
   can go back to .. once/when/after @child ... clear/hours/better
+  could use/do with? some/a/more .. @treatment, @prompt cut back/down on .. @intake, | feed/wake @them every .. until, wait .. before seeing/calling/ringing anyone/someone/@clinician
 `;
 
 export const treatment = `@remedy, @clinical, medical attention/help/advice`;

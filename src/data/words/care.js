@@ -62,6 +62,7 @@ export const errand = `
   will give/take/bring/drive/see/do @them/@owner/us, will have @owner .. @procedure/@medicalTest
   will/to be a @clinician, @be on/at monday/tuesday/wednesday/thursday/friday/#
   @procedure/@medicalTest will be in/on/at/next
+  please/must/should pack/bring/buy
 `;
 
 /** A clinician's word, reported: "the nurse thinks", "according to the GP", "we were warned". */

@@ -32,6 +32,8 @@ export const cause = `
   @symptom ... thanks a lot/bunch, @symptom | thanks/cheers !@bystander/for/to
   not suit+/sit+ well? with? @owner tummy/stomach/skin/gut
   delay+/stunt+/harm+/hold+/slow+/set+ back? @owner @skill/@vital, @symptom ... | so it @be
+  flattened/flattening/hurting/straining/ruining/rotting @owner head/eye/teeth/hearing !on/when/with/against, held/holding back @owner @vital/@skill, @allergen/formula @be the problem/enemy/issue/trouble/culprit
+  @remedy .. transform+/open+/settle+/perk+ @them/@owner skin/up/down/right, @remedy and .. @symptom .. vanished/disappeared/went/cleared/stopped
 `;
 
 /** A conclusion beside any symptom, condition or measure. */

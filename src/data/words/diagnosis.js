@@ -45,6 +45,8 @@ export const diagnosis = `
   @symptom @linking a/an? .. gland/node/bite/cyst/blister/boil/callus
   react+ to the/some/that? @allergen/@remedy, rule+ out ... cause, touch/bit of something |/going/i/and
   @count month/months sleep? regression, name for it | someone
+  @be going round/around ... got/has/caught it, same bug .. had/has/as, those/these/they/it @be .. bed/flea/mosquito/insect bug? bite, not a bite/sting/break/bruise |, heat bump/spot
+  @part @be only/just jammed/bruised/twisted/grazed/sore/strained/tired, cutting .. teeth/tooth/molar ... @hedge/@symptom/hence
 `;
 
 export const oneOf = `

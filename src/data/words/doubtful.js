@@ -14,7 +14,7 @@ export const everydayPhrase = `
   good morning/night/boy/girl/job/day/time/fun
   cold/hot day/morning/water/outside/chocolate/dog/cross/wheels/air/milk/things
   great grandma/grandpa/nan/nana/granny/grandad/aunt/day/time/fun, think @child @be a/an @bystander
-  nothing recorded, as well, well done, would not, could not, will not, can not wait/cope/believe
+  nothing recorded, as well, well done, would not, could not, @child/i/we will not, can not wait/cope/believe
   egg and spoon, first tooth/teeth, tooth fairy, brush+/clean+ @owner? own? teeth, teeth brush+
   sticky/muddy/messy/little/tiny hand/finger/face/feet/toe, wrong feet/foot, bare feet/foot/bum/bottom
   too cute/funny/sweet/adorable/busy/excited, dummy/paci/pacifier fairy, leap+ off/into/from
@@ -45,6 +45,9 @@ const healthWords = `
   number .. @be/came, reading @be/was, difficulties, later in life, so early |, weeker, incubator, isolette
   additional/special needs, lifelong, @owner dressing !gown/up/table, born @adverb? early/small/at
   the yellow |, bland, tires, obs, sneezy, pick+ it up at/from/off, come/came down with
+  same/that/this/nasty/little bug !under/on/in/crawling, bug/flea/mosquito/insect/spider/tick/heat bite/bump, a/the bite |/on/mark, bump !into/down/along/in, a/the/that mark, the matter
+  going/doing the? round/around !the/in/and/with/on, got/has/had it |/too/now/again, @allergen @be/does/did, on/off/down/up the chart/curve/scales, off the monitor, on course, emergency
+  flatten+/bend+/shape+/strain+/rot+/ruin+/damage+/stretch+/weaken+/strengthen+/straighten+/jam+/trap+/twist+ @owner @outerPart, in/on the eye/ear |/will/sorts/works/helps/clears, sort/fix/clear/shift it |/out/right
 `;
 
 const hedges = `
@@ -90,6 +93,7 @@ const adviceAndForecasts = `
   @prompt pop/stick/stay/continue/carry/lie/wrap/dress/bathe/apply @them/it/@owner/to/on, | say+ @bystander |
   | offer/give/try/keep/avoid/use water/milk/fluids/less/smaller/plenty
   going to !the/a/an/@owner/bed/school/nursery/daycare/see/visit/miss/love/marry/stranger/sleep/swimming/town/@bystander/play/kindy/preschool
+  i say we, we wait, wait until/it, before seeing/calling/ringing, cut back/down/out
 `;
 
 const causes = `

@@ -58,6 +58,7 @@ export const idiom = `
   said/told us? to come back/in on/at/next, side/back/front/main door/entrance at/of the @clinic
   remember @owner @medicine, doctor strange/dolittle/doolittle/octopus, gum tree/leaf/leaves/nut/boot
   bubble/chewing gum, cast as/a/of, tree surgeon, what the doctor ordered, vitamin/medicine cabinet/cupboard
+  growth of the/a/our/her/his plant/sunflower/garden/bean/seed, height for/of the, recover+ from .. party/smile/holiday/trip/weekend/cuteness/christmas
 `;
 
 export const outgrown = `

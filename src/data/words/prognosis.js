@@ -43,6 +43,7 @@ export const prognosis = `
   @child @future @adverb? be short/tall/small/petite like/as/all/for
   @child @future @adverb? be as? good as new, @future @adverb? affect @them
   it @future @adverb? be @adverb? cleared/healed/mended up/by/in
+  it @future @adverb? leave a/any mark, it @future @adverb? get worse/better tonight/overnight/tomorrow/before, looking at .. @span in @clinic, on course to/for .. off/home/@procedure
 `;
 
 /** Outcomes that are medical whatever the subject. */

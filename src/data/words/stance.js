@@ -5,7 +5,7 @@
 export const healthTopic = `
   @symptom, @condition, @vital, @innerPart, @skill, @medicalTest, ill, unwell, poorly
   hurt/hurts/hurting !@owner/my, sting+, sneezy, his/her wind/gas, from/against bugs/colds
-  @owner tummy/teeth/tooth, snore+, breathe+, breaths, pale, flushed, germs, heal+, recover+, recovery
+  soothe+/settle+/upset+/help+/for @owner tummy/teeth, snore+, breathe+, breaths, pale, flushed, germs, heal+, recover+, recovery
   relapse, flare, swab+, obs, follow up, discharge+, admit+ to, admission, wets, latch, suck
   @owner dressing/bandage/plaster/cast/condition/colour/glasses/patch/patches/yellow/cold/bug/tie/diet/feeds/cream/drops/gel/spray/syrup
   | cream/drops/gel, born @adverb? early/prematurely/small/at, prematurity, premature, preemie, premmie
@@ -39,10 +39,10 @@ export const predicting = `
 `;
 
 export const urgingCare = `
-  should !see, ought, must, need+ !to/a/new, need+ to !@errand, need+ a !new/wash/change/nap/bath/wee, needed
+  should !see, ought, must, need/needing !to/a/new, need/needing to !@errand, need/needing a !new/wash/change/nap/bath/wee, needed
   necessary, unnecessary, require+, call+ for !a/an/me/us/@bystander
   better get/take/give/not/ring/call/keep/see/to/off/have/go
-  best !friend/thing/part/bit/day/ever/behaviour/medicine, please, worth, thing to do, way to go, recommend+
+  best to/not/off/for/if/thing/bet/avoided/kept/left/|/get/keep/give, please, worth, thing to do, way to go, recommend+
   advise+, advice, suggest+, | do not, | never, | no more, | always
   can cancel/stop/skip/wait/drop/leave/start/go/have/come, avoid
   @prompt keep/stick/pop/stay/continue/carry/push/switch/try/give/leave/hold/wean/get/let/make/offer/watch/book/bring/ask @them/it/@owner/to/on/with/off/some/an/sure/for/a/giving/using
@@ -73,7 +73,7 @@ export const explaining = `
 `;
 
 export const appraising = `
-  @firmRating, fine, ok, good !morning/night/boy/girl/as/luck/time/day/fun/laugh/cry/cuddle/job
+  @firmRating, fine, ok, good !lunch/dinner/breakfast/nap/long/old/morning/night/boy/girl/as/luck/time/day/fun/laugh/cry/cuddle/job
   great !grandma/nan/fun/time/day, perfect, perfectly, excellent, ideal
   poor !@child/little/thing/love/lamb/mite/poppet/kid/guy/darling/boy/girl/sausage/old/signal/on, bad, badly
   worse, worst, better, improve+, improvement, deteriorate+, stable, unstable, serious, severe, mild, minor
