@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import * as doubtful from '../../src/data/words/doubtful.js';
 import { findConclusions } from '../../src/rules/story/limit.js';
 import { LEXICON } from '../../src/rules/story/limit/lexicon.js';

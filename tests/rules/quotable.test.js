@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { findConclusions } from '../../src/rules/story/limit.js';
 import { isPlainDose, isPlainMedicine, isQuotable } from '../../src/rules/story/quotable.js';
 import { ALL_SENTENCES, SKILLS, score } from '../cases/story-limit/load.js';
