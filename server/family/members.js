@@ -11,7 +11,7 @@ export const reviseMember = async ({ save, now }, member, changes) => {
 
 const targetOf = async ({ db, family }, memberId) => {
   const target = await findMember(db, family.id, memberId);
-  if (!target) throw new HttpError(404, 'There is no such member.');
+  if (!target) throw new HttpError(404, 'There is no such member.', { unknownMember: true });
   if (target.userId === family.ownerId) throw new HttpError(403, 'The owner cannot be changed or removed.');
   return target;
 };

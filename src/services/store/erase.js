@@ -49,19 +49,20 @@ const erasePacks = (view, visitId) => {
   for (const id of [visitPackId(visitId), ...packs.map((pack) => pack.id)]) dropRecord(view, 'visitPack', id);
 };
 
-/** Set-aside copies and refused changes hold contents too. */
-const eraseCopies = (view, childId) => {
+const eraseSetAside = (view, childId) => {
   const reports = damageReports(view);
-  const own = reports.filter(({ key }) => holdsOnly(childId, key));
+  const [own, others] = [true, false].map((is) =>
+    reports.filter(({ key }) => holdsOnly(childId, key) === is),
+  );
   own.forEach(({ copy }) => view.set(copy, null));
-  if (own.length)
-    view.set(
-      KEYS.damage,
-      reports.filter((report) => !own.includes(report)),
-    );
-  const refused = view
-    .get(KEYS.refused, [])
-    .filter(({ entity, record }) => record.id !== childId && findStored(view, entity, record.id));
+  if (own.length) view.set(KEYS.damage, others);
+};
+
+/** A refused change holds a copy of its record, so it goes when the record is erased. */
+export const forgetErasedRefusals = (view) => {
+  const stillHere = ({ entity, record }) =>
+    (entity === 'child' ? findRecord : findStored)(view, entity, record.id);
+  const refused = view.get(KEYS.refused, []).filter(stillHere);
   view.set(KEYS.refused, refused.length ? refused : null);
 };
 
@@ -78,7 +79,8 @@ const erase = async (store, photoFiles, childId) => {
   await removeKeys(store, [...locators, ...keys.filter((key) => holdsOnly(childId, key))]);
   await pruneQueue(store);
   await store.write((view) => {
-    eraseCopies(view, childId);
+    eraseSetAside(view, childId);
+    forgetErasedRefusals(view);
     const left = erasing(view).filter((id) => id !== childId);
     view.set(KEYS.erasing, left.length ? left : null);
   });
