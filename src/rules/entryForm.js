@@ -56,7 +56,7 @@ const timeErrors = ({ type, startAt, endAt, data }, before, now) => {
 /** Keeps a nursing's side, minutes, timer and end in step after an edit. */
 const settleNursing = (entry, before) => {
   const data = { ...entry.data };
-  const changed = (key) => (before?.data[key] ?? null) !== data[key];
+  const changed = (key) => (before?.data[key] ?? null) !== (data[key] ?? null);
   const retimed = changed('minutesLeft') || changed('minutesRight');
   const [left, right] = [data.minutesLeft > 0, data.minutesRight > 0];
   const moved = before ? toMs(entry.startAt) - toMs(before.startAt) : 0;
@@ -115,6 +115,7 @@ export const readEntryForm = (base, values, { units, now }) => {
   }
   let entry = { ...base, startAt: values.startAt, endAt: values.endAt || null, data };
   if (!Number.isNaN(toMs(entry.startAt))) entry = SETTLE[base.type]?.(entry, before, now) ?? entry;
+  entry.data = Object.fromEntries(Object.entries(entry.data).filter(([, value]) => value != null));
   const found = entryErrors(entry, now, before);
   // A value that could not be read is not also missing.
   const { anyOf = [] } = TRACKER[base.type];

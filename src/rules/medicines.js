@@ -1,9 +1,6 @@
 // The app records doses and when the next is due. It never works out either.
 import { localDate } from './days.js';
 
-/** "Vitamin D" and " vitamin  d" are one medicine. */
-export const medicineKey = (name) => name.trim().replace(/\s+/g, ' ').toLowerCase();
-
 /** Of each medicine's latest dose, those whose next one is today or past, soonest first. */
 export const dueMedicines = (latestDoses, today, timeZone) =>
   latestDoses

@@ -8,6 +8,9 @@ export const listed = (items) =>
 
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
+/** "Vitamin D" and " vitamin  d" are one name. */
+export const nameKey = (name) => name.trim().replace(/\s+/g, ' ').toLowerCase();
+
 export const clockText = (instant, { timeZone, hour12 }) => {
   const clock = wallTime(instant, timeZone).slice(11);
   const hour = Number(clock.slice(0, 2));

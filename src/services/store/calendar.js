@@ -1,12 +1,12 @@
 // One small index per child says which days' shelves hold what, so that "the last bottle" or "every
 // running timer" is found without a scan, however long ago. Shape: { tag: { 'YYYY-MM': bit per day } }.
-import { medicineKey } from '../../rules/medicines.js';
+import { nameKey } from '../../rules/wording.js';
 import { isRunning } from '../../rules/timers.js';
 import { calendarKey, parseKey } from './layout.js';
 
 export const entryTags = (entry) => {
   const { type, data } = entry;
-  const medicine = type === 'medication' && medicineKey(data.name);
+  const medicine = type === 'medication' && nameKey(data.name);
   return [
     type,
     isRunning(entry) && 'running',

@@ -4,7 +4,7 @@ import { Refusal } from '../../rules/Refusal.js';
 import { reasonToRefuse } from '../../rules/roles.js';
 import { nextStamp } from '../../rules/stamps.js';
 import { KEYS } from './layout.js';
-import { currentMember, settingsOf } from './queries.js';
+import { currentMember, selfOf, settingsOf } from './queries.js';
 import { enqueue } from './queue.js';
 import { findRecord, findStored, placeRecord } from './shelves.js';
 
@@ -36,6 +36,9 @@ export const deleteRecord = (view, entity, id) => {
 /** Saves an entry. A new one is this member's, and from home unless it says otherwise. */
 export const saveEntry = (view, entry) =>
   saveRecord(view, 'entry', { source: 'home', authorId: currentMember(view).id, ...entry });
+
+export const saveChild = (view, child) =>
+  saveRecord(view, 'child', { familyId: selfOf(view).familyId, ...child });
 
 export const saveSettings = (view, changes) => view.set(KEYS.settings, { ...settingsOf(view), ...changes });
 

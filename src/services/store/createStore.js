@@ -18,9 +18,13 @@ export const createStore = ({ storage, newId, clock = Date.now, tabs }) => {
   const damaged = new Map();
   const listeners = new Set();
   let revision;
+  let version = 0;
   let lastJob = Promise.resolve();
 
-  const notify = (keys) => [...listeners].forEach((listener) => listener(keys));
+  const notify = (keys) => {
+    version += 1;
+    [...listeners].forEach((listener) => listener(keys));
+  };
 
   const inTurn = (job) => {
     const result = lastJob.then(job);
@@ -150,6 +154,9 @@ export const createStore = ({ storage, newId, clock = Date.now, tabs }) => {
   return {
     write,
     trace,
+    /** Runs a job while no tab writes. The job must not use the store. */
+    exclusively,
+    version: () => version,
     read: async (query) => (await trace(query)).value,
     /** Like `trace`, at once and from memory alone; null if that is not enough. */
     peek: (query) => {

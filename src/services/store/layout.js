@@ -8,6 +8,7 @@ export const KEYS = {
   revision: 'revision',
   self: 'self',
   settings: 'settings',
+  chosen: 'chosen',
   queue: 'queue',
   damage: 'damage',
   erasing: 'erasing',

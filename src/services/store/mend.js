@@ -7,6 +7,12 @@ import { findStored, placeRecord } from './shelves.js';
 
 export const damageReports = (view) => view.get(KEYS.damage, []);
 
+export const acknowledgeDamage = (view) =>
+  view.set(
+    KEYS.damage,
+    damageReports(view).map((report) => ({ ...report, seen: true })),
+  );
+
 const restoreChild = (view, key) => {
   const { spare } = view.get(key, {});
   if (spare && !findStored(view, 'child', spare.id)) placeRecord(view, 'child', spare);
