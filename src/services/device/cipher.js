@@ -1,0 +1,1 @@
+export { subtle } from 'react-native-quick-crypto';

@@ -1,0 +1,2 @@
+/** An installed app and its data already stay on the phone. */
+export const keepOffline = () => {};

@@ -1,0 +1,37 @@
+import { discardPlainFiles } from './device/files';
+import { loadFonts } from './device/fonts';
+import { keepOffline } from './device/offline';
+import { store } from './record.js';
+import { KEYS, listShelf } from './store/layout.js';
+import { mendStore } from './store/mend.js';
+import { openRecord } from './store/openRecord.js';
+
+const AFTER_FIRST_SCREEN = 500;
+
+// A repair that fails, as on a full disk, is tried again at the next launch.
+const mend = () => mendStore(store).catch(() => {});
+
+const housekeeping = () => {
+  keepOffline();
+  discardPlainFiles();
+};
+
+/** Does all that must happen before the first screen, and gives the child who was last chosen. */
+export const launch = async () => {
+  const fonts = loadFonts().catch(() => {});
+  // One read fetches all that the steps below and the first screen begin with.
+  const [{ childId }] = await store.read((view) => [
+    view.get(KEYS.chosen, {}),
+    [KEYS.format, KEYS.self, KEYS.settings, KEYS.damage, listShelf('member'), listShelf('child')].map((key) =>
+      view.get(key),
+    ),
+  ]);
+  await openRecord(store);
+  await mend();
+  await fonts;
+  setTimeout(housekeeping, AFTER_FIRST_SCREEN);
+  return childId;
+};
+
+/** Repairs the store when damage is found later on. Gives a function that stops watching. */
+export const watchForDamage = () => store.subscribe((keys) => keys?.has(KEYS.damage) && mend());
