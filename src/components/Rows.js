@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { SPACE } from '../constants/theme.js';
+import { usePalette } from '../context/LookContext';
+import { Fill } from './Card';
+import { Icon, IconBadge } from './Icon';
+import { Label } from './Label';
+import { Tap } from './Tap';
+
+const Words = ({ label, detail }) => (
+  <Fill>
+    <Label>{label}</Label>
+    {Boolean(detail) && (
+      <Label size="small" tone="muted">
+        {detail}
+      </Label>
+    )}
+  </Fill>
+);
+
+/** A row in a card that leads somewhere. */
+export const LinkRow = ({ label, detail, icon, hue, onPress }) => (
+  <Tap aria-label={detail ? `${label}, ${detail}` : label} style={styles.row} onPress={onPress}>
+    {icon && <IconBadge name={icon} hue={hue} />}
+    <Words label={label} detail={detail} />
+    <Icon name="chevron-right" color={usePalette().muted} />
+  </Tap>
+);
+
+export const CheckRow = ({ label, detail, value, onChange, disabled }) => {
+  const palette = usePalette();
+  return (
+    <Tap
+      role="checkbox"
+      aria-label={label}
+      aria-checked={value}
+      disabled={disabled}
+      style={styles.row}
+      onPress={() => onChange(!value)}
+    >
+      <Icon
+        name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        color={value ? palette.blue.solid : palette.muted}
+        size={26}
+      />
+      <Words label={label} detail={detail} />
+    </Tap>
+  );
+};
+
+/** The whole row is the switch; the drawn one only shows its state. */
+export const SwitchRow = ({ label, value, onChange, disabled }) => {
+  const palette = usePalette();
+  return (
+    <Tap
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      disabled={disabled}
+      style={styles.row}
+      onPress={() => onChange(!value)}
+    >
+      <Words label={label} />
+      <View aria-hidden inert style={styles.still}>
+        <Switch value={value} color={palette.blue.solid} />
+      </View>
+    </Tap>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  still: { pointerEvents: 'none' },
+});

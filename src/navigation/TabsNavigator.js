@@ -1,0 +1,69 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+import { Icon } from '../components/Icon';
+import { Label } from '../components/Label';
+import { Tap } from '../components/Tap';
+import { BAR_TEXT_SCALE, RADIUS, SIZE, SPACE } from '../constants/theme.js';
+import { themed, usePalette } from '../context/LookContext';
+import { PreferencesScreen } from '../screens/settings/PreferencesScreen';
+import { TimelineScreen } from '../screens/timeline/TimelineScreen';
+import { TodayScreen } from '../screens/today/TodayScreen';
+
+const Tabs = createBottomTabNavigator();
+
+const TABS = {
+  Today: { icon: 'home-outline', load: () => TodayScreen },
+  Timeline: { icon: 'format-list-bulleted', load: () => TimelineScreen },
+  Settings: { icon: 'cog-outline', load: () => PreferencesScreen },
+};
+
+const HaloBar = ({ state, navigation, insets }) => {
+  const [styles, palette] = [useStyles(), usePalette()];
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => {
+          const on = index === state.index;
+          return (
+            <Tap
+              key={key}
+              role="tab"
+              aria-label={name}
+              aria-selected={on}
+              style={styles.tab}
+              onPress={() => navigation.navigate(name)}
+            >
+              <View style={[styles.halo, on && styles.lit]}>
+                <Icon name={TABS[name].icon} color={on ? palette.coral.solid : palette.muted} />
+              </View>
+              <Label
+                size="caption"
+                bold={on}
+                tone={on ? 'ink' : 'muted'}
+                maxFontSizeMultiplier={BAR_TEXT_SCALE}
+              >
+                {name}
+              </Label>
+            </Tap>
+          );
+        })}
+      </View>
+    </View>
+  );
+};
+
+export const TabsNavigator = () => (
+  <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <HaloBar {...props} />}>
+    {Object.entries(TABS).map(([name, { load }]) => (
+      <Tabs.Screen key={name} name={name} getComponent={load} />
+    ))}
+  </Tabs.Navigator>
+);
+
+const useStyles = themed((palette) => ({
+  bar: { backgroundColor: palette.surface, borderTopWidth: 1, borderColor: palette.line },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
+  tab: { flex: 1, alignItems: 'center', paddingVertical: SPACE.xs },
+  halo: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs, borderRadius: RADIUS.round },
+  lit: { backgroundColor: palette.coral.tint },
+}));

@@ -1,0 +1,1 @@
+export const STORY_TITLES = { today: "Today's Story", evening: 'Evening Story' };
