@@ -16,6 +16,7 @@ export default [
   {
     rules: {
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'react-hooks/exhaustive-deps': ['error', { additionalHooks: 'useStored' }],
       'no-restricted-imports': ['error', { paths: [OLD_STORE] }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
