@@ -6,7 +6,7 @@ import { ENTRY_TYPES } from '../trackers.js';
 import { careParagraph } from './draft/care.js';
 import { chapterParagraphs } from './draft/chapters.js';
 import { feedingParagraph, repeatSentence } from './draft/feeding.js';
-import { REPEAT_DAYS, repeatedFoods } from './draft/foods.js';
+import { REPEAT_DAYS, markRefused, repeatedFoods } from './draft/foods.js';
 import { keepsakeParagraphs } from './draft/keepsakes.js';
 import { excerpt } from './draft/prose.js';
 import { isPartOf, withSafeText, withoutText } from './draft/typed.js';
@@ -69,7 +69,7 @@ export const composeStory = (request) => {
   const week = entriesOfWeek(request);
   let material = {
     child,
-    day: entriesOfDay(week, child.id, date, timeZone).map(withSafeText),
+    day: entriesOfDay(week, child.id, date, timeZone).map(markRefused).map(withSafeText),
     repeats: kind === 'evening' ? repeatedFoods(week) : [],
   };
   let text = write(material, request);

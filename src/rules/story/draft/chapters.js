@@ -1,6 +1,5 @@
 // Tells the day in order: the small hours, the morning, daycare, the afternoon and the evening.
 import { DOINGS, isOpenEnded } from './doings.js';
-import { wasRefused } from './foods.js';
 import { asThing, isDeed, isLabel } from './labels.js';
 import { distinct, groupsOf, joined, phrase, sentence, shortList } from './prose.js';
 
@@ -94,7 +93,7 @@ const opensTheDay = (entry, voice) =>
   partOf(entry, voice) === MORNING &&
   voice.hour(entry.startAt) <= LATEST_START_OF_DAY &&
   entry.data.amountMl !== 0 &&
-  !wasRefused(entry);
+  !entry.refused;
 
 const opening = (entry, voice) => {
   const [doing] = doingsOf([entry], voice);

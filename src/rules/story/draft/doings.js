@@ -5,7 +5,7 @@ import { nursingMinutes } from '../../timers.js';
 import { dayTotals, sleepMinutes } from '../../totals.js';
 import { optionLabel } from '../../trackers.js';
 import { listed } from '../../wording.js';
-import { foodKey, wasRefused } from './foods.js';
+import { foodKey } from './foods.js';
 import { isDeed, isLabel, midSentence } from './labels.js';
 import {
   distinct,
@@ -65,7 +65,10 @@ const menuOf = (entries) => {
 };
 
 const food = (entries, voice) => {
-  const [eaten, refused] = [entries.filter((entry) => !wasRefused(entry)), entries.filter(wasRefused)];
+  const [eaten, refused] = [
+    entries.filter((entry) => !entry.refused),
+    entries.filter((entry) => entry.refused),
+  ];
   const meals = groupsOf(eaten, (entry) => mealOf(entry, voice)).map((meal) =>
     phrase('had', menuOf(meal), mealOf(meal[0], voice) || (meal.length === 1 && at(meal[0], voice))),
   );

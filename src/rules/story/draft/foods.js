@@ -34,7 +34,8 @@ export const foodKey = (food) =>
     .map((word) => word.replace(/s$/, '').replace(/e$/, '').replace(/i$/, 'y'))
     .join('');
 
-export const wasRefused = ({ data }) => NOT_EATEN.test(data.amount);
+/** Read before any text is left out, so that a food is never said to be eaten for want of its amount. */
+export const markRefused = (entry) => ({ ...entry, refused: NOT_EATEN.test(entry.data.amount ?? '') });
 
 /** `[{ name, count }]` for each food in three or more of these entries, the most frequent first. */
 export const repeatedFoods = (entries) => {

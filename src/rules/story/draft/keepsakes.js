@@ -36,10 +36,7 @@ const milestones = (entries, voice) => {
       ? introduced(`${which} came ${time}`, entry.data.name)
       : sentence(which, 'was', quoted(entry.data.name));
   });
-  return phrase(
-    sentence(voice.who(), 'reached', several(entries.length, 'milestone'), 'in one day'),
-    ...told,
-  );
+  return phrase(sentence(voice.whose(), 'day held', several(entries.length, 'milestone')), ...told);
 };
 
 const photos = (entries, voice) => {
