@@ -4,11 +4,10 @@ import { TRACKER } from '../trackers.js';
 import { toMetric } from '../units.js';
 import { minutesIn } from './times.js';
 import { withoutLabel } from './topics.js';
+import { NUMBER, amountDrunk, numberOf } from './volumes.js';
 
-const NUMBER = String.raw`\d{1,5}(?:[.,]\d\d?)?`;
-const VOLUME = new RegExp(String.raw`(?<![\d.,])(${NUMBER})(?![\d.,]?\d) ?(oz|ounces?|mls?|cc)?`, 'gi');
 const DOSE = new RegExp(String.raw`${NUMBER} ?(?:mls?|mg|mcg|tsp|drops?|puffs?|tablets?)\b`, 'i');
-const PORTION = String.raw`(?:all|most|some|half|none|refused|a little|a few bites|[\d./]+ ?(?:%|cups?|tbsp|tsp|oz|g|servings?))`;
+const PORTION = String.raw`(?:all|most|some|half|none|refused|well|a little|a few bites|[\d./]+ ?(?:%|cups?|tbsp|tsp|oz|g|servings?))`;
 const PORTION_FIRST = new RegExp(
   String.raw`^(${PORTION})(?: of)?(?: (?:the|her|his|their|an?))? (?=[a-z])`,
   'i',
@@ -18,7 +17,6 @@ const PORTION_LAST = new RegExp(
   'i',
 );
 
-const numberOf = (text) => Number(text.replace(',', '.'));
 const firstKey = (patterns, text) => Object.keys(patterns).find((key) => patterns[key].test(text));
 const trimmed = (text) => text.replace(/^(?:[\s|:,.)@·-]|\((?= ?\|))+|[\s|:,.!(@·-]+$/g, '');
 
@@ -26,29 +24,6 @@ const trimmed = (text) => text.replace(/^(?:[\s|:,.)@·-]|\((?= ?\|))+|[\s|:,.!(
 const ownWords = (text) =>
   trimmed(trimmed(withoutLabel(text)).split(/[|·]/)[0]).replace(/ [a-z]{2}$/i, dropInitials);
 const dropInitials = (word) => (/^ (up|on|in|it|go|ml|mg|oz|me|to)$/i.test(word) ? word : '');
-
-const amountDrunk = (text, columns) => {
-  const volumes = [...text.matchAll(VOLUME)];
-  const unit = volumes.find((volume) => volume[2])?.[2] ?? /\b(oz|ounces|ml)\b/i.exec(columns)?.[1];
-  const before = ({ index }) => text.slice(0, index);
-  const after = ({ index, 0: found }) => text.slice(index + found.length);
-  const isDrunk = (volume) =>
-    /\b(drank|took|taken|finished|consumed|ate|had)\b[a-z :]{0,12}$/i.test(before(volume)) ||
-    /^ ?(taken|drunk|consumed|(out )?of \d|\/ ?\d)/i.test(after(volume));
-  const isOffered = (volume) =>
-    /\b(offered|made)\b[a-z :]{0,8}$/i.test(before(volume)) || /^ ?offered/i.test(after(volume));
-  const isInColumn = /offered/i.test(columns) && volumes.length > 1;
-  const drunk = isInColumn
-    ? volumes[/offered.*(taken|drank|consumed)/i.test(columns) ? 1 : 0]
-    : (volumes.find(isDrunk) ??
-      volumes.find(
-        (volume) =>
-          (volume[2] || !volumes.some((other) => other[2])) &&
-          (!isOffered(volume) || /\b(all|finished)\b/i.test(text)),
-      ));
-  if (!drunk || !unit || (!isDrunk(drunk) && /\b(refused|left \d)/i.test(text))) return undefined;
-  return toMetric('volume', numberOf(drunk[1]), /^o/i.test(drunk[2] ?? unit) ? 'imperial' : 'metric');
-};
 
 const bottle = (text, columns) => {
   const [formula, breastmilk] = [/formula/i, /breast ?milk|\b(ebm|expressed)\b/i].map((milk) =>
@@ -69,10 +44,11 @@ const nursing = (text) => {
 };
 
 const food = (text) => {
-  const told = trimmed(withoutLabel(text)).replace(
-    /^.*?\b(?:ate|had|was|served)\b:? (?!(?:all|most|some|half|none)\W*$)/i,
-    (lead) => (/[-|(,]/.test(lead) ? lead : ''),
-  );
+  const told = trimmed(withoutLabel(text))
+    .replace(/ and (?:\w+ )?ate (?:it )?/i, ' - ')
+    .replace(/^.*?\b(?:ate|had|was|served)\b:? (?!(?:all|most|some|half|none)\W*$)/i, (lead) =>
+      /[-|(,]/.test(lead) ? lead : '',
+    );
   const [first, last] = [PORTION_FIRST.exec(told), PORTION_LAST.exec(told)];
   const dish = told
     .slice(first?.[0].length ?? 0, last?.index)
@@ -91,7 +67,7 @@ const diaper = (text) => {
 };
 
 const OUTCOMES = {
-  accident: /accident/i,
+  accident: /accident|\bwet (her|his|their)\b/i,
   attempt: /\b(nothing|no (luck|result|success)|unsuccessful|didn't)/i,
   success: /\b(success\w*|pee\w*|poo\w*|wee\w*|went|used|bm|did)\b/i,
 };
@@ -118,7 +94,7 @@ const healthObs = (text) => {
 
 const medication = (text) => {
   const dose = DOSE.exec(text)?.[0];
-  const words = withoutLabel(text).replace(/^.*\b(gave|was given|had)\b( her| him)?/i, '');
+  const words = withoutLabel(text).replace(/^.*\b(gave|was given|had|name:)( her| him)? /i, '');
   const name = ownWords(words.replace(DOSE, '|').replace(/^\W*(of|given)\b/i, '')).replace(
     / (given|for)\b.*/i,
     '',
