@@ -3,7 +3,7 @@ import { openDatabase } from './db/openDatabase.js';
 import { allowOtherOrigins } from './http/cors.js';
 import { replyWithError, replyWithNotFound } from './http/errors.js';
 import { addFaults } from './http/faults.js';
-import { acceptJson } from './http/input.js';
+import { acceptJson, requireIdsInPath } from './http/input.js';
 import { LIMITS, addRateLimits } from './http/limits.js';
 import { serveWebApp } from './http/webApp.js';
 import { familyRoutes } from './routes/families.js';
@@ -43,7 +43,7 @@ export const buildServer = async (options = {}) => {
     addFaults(api, options);
     api.register(sessionRoutes);
     api.register(async (signedIn) => {
-      signedIn.addHook('onRequest', requireSession);
+      signedIn.addHook('onRequest', requireSession).addHook('onRequest', requireIdsInPath);
       signedIn.register(familyRoutes).register(syncRoutes).register(photoRoutes);
     });
   });
