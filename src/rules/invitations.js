@@ -50,8 +50,7 @@ export const parseInvite = (text) => {
     : null;
 };
 
-export const formatRecoveryCode = ({ server, credential, photoKey }) =>
-  `${credential}|${server}|${photoKey}`;
+export const formatRecoveryCode = ({ server, credential, photoKey }) => `${credential}|${server}|${photoKey}`;
 
 /** Gives `{ server, credential, photoKey }` or null. Line breaks and spaces inside the code do no harm. */
 export const parseRecoveryCode = (text) => {
