@@ -27,7 +27,7 @@ export const ChildSwitcher = ({ linesOf }) => {
             aria-checked={on}
             style={[
               styles.child,
-              children.length > 2 && styles.narrow,
+              children.length > 2 && linesOf && styles.narrow,
               children.length > 3 && styles.fixed,
               on && several && styles.on,
             ]}

@@ -119,7 +119,7 @@ const useStyles = themed((palette) => ({
   },
   share: { flexGrow: 1 },
   pill: { paddingHorizontal: SPACE.lg, borderRadius: RADIUS.round },
-  tick: { flexGrow: 1, minWidth: '45%', justifyContent: 'flex-start', paddingHorizontal: SPACE.sm },
+  tick: { flexGrow: 1, flexBasis: 130, justifyContent: 'flex-start', paddingHorizontal: SPACE.sm },
   on: { backgroundColor: palette.blue.fill, borderColor: palette.blue.solid },
   text: { flexShrink: 1 },
   onText: { color: palette.blue.onFill },

@@ -2,6 +2,7 @@
 import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { Refusal } from '../rules/Refusal.js';
+import { forgetTaps } from './doubleTap.js';
 
 const SHOWN_FOR = 10_000;
 const listeners = new Set();
@@ -30,7 +31,13 @@ export const dismissNotice = () => current && show(null);
 /** `actions` are `{ label, run }`. */
 export const tell = (text, actions = []) => show({ text, actions });
 
-export const undoAction = (undo) => ({ label: 'Undo', run: () => undo().then(() => tell('Undone')) });
+export const undoAction = (undo) => ({
+  label: 'Undo',
+  run: () =>
+    undo()
+      .then(forgetTaps)
+      .then(() => tell('Undone')),
+});
 
 export const failureText = (error) =>
   error instanceof Refusal
@@ -43,6 +50,7 @@ export const attempt = async (action) => {
     await action();
     return true;
   } catch (error) {
+    forgetTaps();
     show({ text: failureText(error), actions: [], failed: true });
     return false;
   }

@@ -34,32 +34,27 @@ export const statusLines = ({ latest, running }, now) => {
   ];
 };
 
-export const feedTotalsText = (totals, { units }) =>
-  dotted(
+export const feedSums = (totals, { units }) =>
+  [
     totals.bottles &&
       `${counted(totals.bottles, 'bottle')}, ${quantityText('volume', totals.bottleMl, units)}`,
     totals.nursings && `${counted(totals.nursings, 'nursing feed')}, ${totals.nursingMinutes} min`,
     totals.foods && counted(totals.foods, 'food'),
-  );
+  ].filter(Boolean);
 
 const feedCard = ({ care, totals, prefs, now, when }) => {
   const feed = lastFeed(care.latest, now);
   const { food } = care.latest;
-  const today = feedTotalsText(totals, prefs);
   return {
     title: 'Last feed',
     wide: true,
     value: feed ? agoText(feed.startAt, now) : 'None yet',
     lines: [
-      feed &&
-        dotted(
-          TRACKER[feed.type].label,
-          describeEntry(feed, prefs, now),
-          feed.type === 'nursing' ? `counted from the start, ${when(feed)}` : when(feed),
-        ),
+      feed && dotted(`${TRACKER[feed.type].label}, ${when(feed)}`, describeEntry(feed, prefs, now)),
+      feed?.type === 'nursing' && 'Time since is counted from the start',
       food && food !== feed && `Food: ${dotted(food.data.name, agoText(food.startAt, now))}`,
-      today && `Today: ${today}`,
     ],
+    sums: feedSums(totals, prefs),
   };
 };
 
@@ -82,7 +77,7 @@ const diaperCard = ({ care: { latest }, totals, now }) => ({
   value: String(totals.diapers),
   lines: [
     totals.diapers > 0 && `${totals.wet} wet · ${totals.dirty} dirty`,
-    latest.diaper && `Last ${agoText(latest.diaper.startAt, now)}`,
+    latest.diaper && `Changed ${agoText(latest.diaper.startAt, now)}`,
   ],
 });
 

@@ -68,7 +68,6 @@ const Actions = ({ story, act }) => {
           <Button quiet grow icon="pencil-outline" label="Edit" onPress={story.edit} />
         )}
         {!kept && <Button quiet grow danger label="Discard" onPress={act(story.discard)} />}
-        {kept && isParent && <Button quiet grow danger label="Delete" onPress={act(story.remove)} />}
         {story.editing && isParent && <Button grow label="Approve" onPress={act(story.approve)} />}
       </Row>
       {!kept && !story.editing && isParent && (
@@ -115,6 +114,9 @@ export const StoryPage = ({ childId, date, kind, frame, chooser }) => {
         </Card>
       )}
       {hasText && <StoryCard story={story} />}
+      {story?.status === 'approved' && manages(me) && (
+        <Button quiet danger label="Delete this story" onPress={act(story.remove)} />
+      )}
       {story?.status === 'empty' && (
         <BlankCard
           icon="book-open-page-variant-outline"

@@ -1,30 +1,27 @@
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Label } from '../../components/Label';
+import { Sums } from '../../components/Sums';
 import { SPACE } from '../../constants/theme.js';
 import { useFamily } from '../../context/FamilyContext';
-import { feedTotalsText } from '../../rules/snapshot.js';
+import { feedSums } from '../../rules/snapshot.js';
 import { dayTotals, ofType } from '../../rules/totals.js';
-import { clockText, counted, dotted, durationText } from '../../rules/wording.js';
+import { clockText, counted, durationText } from '../../rules/wording.js';
 
 /** The day's totals, and the end of a sleep that counts toward the day before. */
 export const DaySummary = ({ day, filter, now }) => {
   const { prefs } = useFamily();
   const [entries, wakings] = [day.entries, day.wakings].map((list) => (filter ? ofType(list, filter) : list));
   const totals = dayTotals(entries, now);
-  const sums = dotted(
-    feedTotalsText(totals, prefs),
+  const sums = [
+    ...feedSums(totals, prefs),
     totals.sleepMinutes && `${durationText(totals.sleepMinutes)} of sleep`,
     totals.diapers && counted(totals.diapers, 'diaper'),
-  );
-  if (!sums && !wakings.length) return null;
+  ].filter(Boolean);
+  if (!sums.length && !wakings.length) return null;
   return (
     <Card role="listitem" style={styles.card}>
-      {Boolean(sums) && (
-        <Label bold size="small">
-          {sums}
-        </Label>
-      )}
+      {sums.length > 0 && <Sums items={sums} />}
       {wakings.map(({ id, endAt }) => (
         <Label key={id} size="small" tone="muted">
           {`Woke at ${clockText(endAt, prefs)}. That sleep counts toward the day before.`}

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/Card';
 import { Label } from '../../components/Label';
 import { SPACE } from '../../constants/theme.js';
+import { isDoubleTap } from '../../context/doubleTap.js';
 import { useFamily } from '../../context/FamilyContext';
 import { attempt, tell, undoAction } from '../../context/notices.js';
 import { mayAdd, mayEdit } from '../../rules/roles.js';
@@ -21,6 +22,7 @@ export const DueDose = ({ dose }) => {
 
   const give = () => navigation.navigate('Entry', { type: 'medication', preset: { data: { name } } });
   const stop = async () => {
+    if (isDoubleTap('stop medicine')) return;
     const { undo } = await writeUndoably(store, (view) => amendData(view, dose.id, { nextDueAt: null }));
     tell(`${child.name}: ${name} is no longer due`, [undoAction(undo)]);
   };

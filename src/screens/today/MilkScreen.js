@@ -3,6 +3,7 @@ import { BlankCard, Card, Fill, Row } from '../../components/Card';
 import { Label } from '../../components/Label';
 import { Page } from '../../components/Page';
 import { useNow } from '../../context/clock.js';
+import { isDoubleTap } from '../../context/doubleTap.js';
 import { useFamily } from '../../context/FamilyContext';
 import { attempt, tell, undoAction } from '../../context/notices.js';
 import { useStored } from '../../context/useStored.js';
@@ -23,6 +24,7 @@ const Bag = ({ bag, now, onEdit }) => {
   const [stored, expiry] = [bag.startAt, expiryOf(bag)].map((at) => momentText(at, today, prefs));
   const expired = isExpired(bag, now);
   const markUsed = async () => {
+    if (isDoubleTap('used milk')) return;
     const { undo } = await writeUndoably(store, (view) => amendData(view, bag.id, { used: true }));
     tell(`${amount} marked as used`, [undoAction(undo)]);
   };

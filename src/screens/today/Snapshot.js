@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { BlankCard, Card, Fill, Row } from '../../components/Card';
 import { IconBadge } from '../../components/Icon';
 import { Label } from '../../components/Label';
+import { Sums } from '../../components/Sums';
 import { SPACE } from '../../constants/theme.js';
 import { TRACKER } from '../../rules/trackers.js';
 import { DueDose } from './DueDose';
@@ -14,7 +15,7 @@ const MilkButton = () => {
   return <Button quiet label="See milk" onPress={() => navigation.navigate('Milk')} />;
 };
 
-const CareCard = ({ card: { type, title, value, lines, wide, due } }) => (
+const CareCard = ({ card: { type, title, value, lines, wide, sums, due } }) => (
   <Card style={[styles.card, wide && styles.wide]}>
     <Row>
       <IconBadge name={TRACKER[type].icon} hue={TRACKER[type].hue} size={wide ? 40 : 32} />
@@ -32,6 +33,7 @@ const CareCard = ({ card: { type, title, value, lines, wide, due } }) => (
         {line}
       </Label>
     ))}
+    {sums?.length > 0 && <Sums lead="Today" items={sums} />}
     {due?.map((dose) => (
       <DueDose key={dose.id} dose={dose} />
     ))}
@@ -61,6 +63,6 @@ export const Snapshot = ({ cards }) => (
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  card: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 2, padding: SPACE.md },
+  card: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: SPACE.xs, padding: SPACE.md },
   wide: { flexBasis: '100%' },
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
+import { isDoubleTap } from '../../context/doubleTap.js';
 import { useFamily } from '../../context/FamilyContext';
 import { attempt, tell, undoAction } from '../../context/notices.js';
 import { SIDE_WORD, isRunning, otherSide } from '../../rules/timers.js';
@@ -7,9 +8,6 @@ import { listed } from '../../rules/wording.js';
 import { store } from '../../services/record.js';
 import { startTimer } from '../../services/store/care.js';
 import { saveEntry, writeUndoably } from '../../services/store/changes.js';
-
-// A second tap on the same button this soon is the same tap.
-const DOUBLE_TAP = 600;
 
 /** The sibling's own button that does the same. Twins nurse on opposite sides, so the offer names the side. */
 const twinOffer = (button, sibling, theirs) => {
@@ -29,7 +27,7 @@ const twinOffer = (button, sibling, theirs) => {
 export const useOneTap = (buttonsOf) => {
   const navigation = useNavigation();
   const { child, children, prefs } = useFamily();
-  const lastTaps = useRef(new Map());
+  const saving = useRef(new Set());
 
   const apply = (view, button, { id }, at = view.now) => {
     if (button.change) return button.change(view);
@@ -51,7 +49,6 @@ export const useOneTap = (buttonsOf) => {
       }));
     const undo = async () => {
       for (const step of all) await step.undo();
-      lastTaps.current.clear();
     };
     tell(`${listed(all.map((step) => step.who.name))}: ${button.done}`, [...offers, undoAction(undo)]);
   };
@@ -59,14 +56,10 @@ export const useOneTap = (buttonsOf) => {
   return async (button) => {
     if (button.form) return navigation.navigate('Entry', button.form);
     const key = `${child.id} ${button.slot}`;
-    const taps = lastTaps.current;
-    const last = taps.get(key);
-    if (last && (last.saving || performance.now() - last.at < DOUBLE_TAP)) return undefined;
-    const tap = { at: performance.now(), saving: true };
-    taps.set(key, tap);
-    const saved = await attempt(() => save(button, button, child, []));
-    tap.saving = false;
-    if (!saved) taps.delete(key);
+    if (isDoubleTap(key) || saving.current.has(key)) return undefined;
+    saving.current.add(key);
+    await attempt(() => save(button, button, child, []));
+    saving.current.delete(key);
     return undefined;
   };
 };
