@@ -27,12 +27,13 @@ export const LinkRow = ({ label, detail, icon, hue, onPress }) => (
   </Tap>
 );
 
-export const CheckRow = ({ label, detail, value, onChange, disabled }) => {
+/** `name` is what is read out, where the label alone would not tell two rows apart. */
+export const CheckRow = ({ label, name = label, detail, value, onChange, disabled }) => {
   const palette = usePalette();
   return (
     <Tap
       role="checkbox"
-      aria-label={label}
+      aria-label={name}
       aria-checked={value}
       disabled={disabled}
       style={styles.row}

@@ -51,7 +51,16 @@ export const TYPE = { caption: 12, small: 14, body: 16, lead: 18, title: 20, dis
 export const FACE = { regular: 'Nunito_500Medium', bold: 'Nunito_700Bold', icons: 'CareIcons' };
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { card: 12, group: 20, round: 999 };
-export const SIZE = { target: 48, tile: 52, icon: 22, badge: 40, thumb: 56, photo: 220, column: 640 };
+export const SIZE = {
+  target: 48,
+  tile: 52,
+  icon: 22,
+  badge: 40,
+  thumb: 56,
+  photo: 220,
+  chart: 220,
+  column: 640,
+};
 
 /** How far the system's text size may grow in bars, which must leave room for the page. */
 export const BAR_TEXT_SCALE = 1.2;

@@ -5,6 +5,7 @@ import { Label } from '../components/Label';
 import { Tap } from '../components/Tap';
 import { BAR_TEXT_SCALE, RADIUS, SIZE, SPACE } from '../constants/theme.js';
 import { themed, usePalette } from '../context/LookContext';
+import { GrowthLeafScreen } from '../screens/growth/GrowthLeafScreen';
 import { PreferencesScreen } from '../screens/settings/PreferencesScreen';
 import { TimelineScreen } from '../screens/timeline/TimelineScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
@@ -14,6 +15,7 @@ const Tabs = createBottomTabNavigator();
 const TABS = {
   Today: { icon: 'home-outline', load: () => TodayScreen },
   Timeline: { icon: 'format-list-bulleted', load: () => TimelineScreen },
+  Growth: { icon: 'leaf', load: () => GrowthLeafScreen },
   Settings: { icon: 'cog-outline', load: () => PreferencesScreen },
 };
 

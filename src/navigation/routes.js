@@ -1,5 +1,9 @@
 // Each screen is named through a function, so that its code runs only when it is first opened.
 import { EntryScreen } from '../screens/entry/EntryScreen';
+import { GoalFormScreen } from '../screens/growth/GoalFormScreen';
+import { GoalScreen } from '../screens/growth/GoalScreen';
+import { HubScreen } from '../screens/growth/HubScreen';
+import { MeasurementsScreen } from '../screens/growth/MeasurementsScreen';
 import { FirstChildScreen } from '../screens/onboarding/FirstChildScreen';
 import { FirstTrackersScreen } from '../screens/onboarding/FirstTrackersScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
@@ -7,6 +11,9 @@ import { ChildScreen } from '../screens/settings/ChildScreen';
 import { MemoriesScreen } from '../screens/story/MemoriesScreen';
 import { StoryScreen } from '../screens/story/StoryScreen';
 import { MilkScreen } from '../screens/today/MilkScreen';
+import { PinScreen } from '../screens/visits/PinScreen';
+import { VisitFormScreen } from '../screens/visits/VisitFormScreen';
+import { VisitPackScreen } from '../screens/visits/VisitPackScreen';
 import { TabsNavigator } from './TabsNavigator';
 
 /** Until the record has a child. */
@@ -22,5 +29,12 @@ export const FAMILY_ROUTES = {
   Milk: () => MilkScreen,
   Story: () => StoryScreen,
   Memories: () => MemoriesScreen,
+  Measurements: () => MeasurementsScreen,
+  Hub: () => HubScreen,
+  Goal: () => GoalScreen,
+  GoalForm: () => GoalFormScreen,
+  VisitForm: () => VisitFormScreen,
+  VisitPack: () => VisitPackScreen,
+  Pin: () => PinScreen,
   Child: () => ChildScreen,
 };

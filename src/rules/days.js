@@ -28,6 +28,12 @@ export const instantOf = (wall, timeZone) => {
   return toIso(early === late || fits(early) || !fits(late) ? early : late);
 };
 
+/** The instant that stands for a date with no time: noon, or `now` while today's noon is still to come. */
+export const middayOf = (date, timeZone, now) => {
+  const noon = instantOf(`${date}T12:00`, timeZone);
+  return date === localDate(now, timeZone) && toMs(now) < toMs(noon) ? toIso(now) : noon;
+};
+
 export const shiftDate = (date, days) => toIso(Date.parse(date) + days * DAY).slice(0, 10);
 export const daysBetween = (from, to) => Math.round((Date.parse(to) - Date.parse(from)) / DAY);
 

@@ -7,4 +7,5 @@ export const nextStamp = (previous, now) =>
 // These ids derive from what the record is about, so that two phones agree on them.
 export const storyId = (childId, kind, date) => `story:${childId}:${kind}:${date}`;
 export const milestoneId = (childId, templateKey) => `milestone:${childId}:${templateKey}`;
+export const tickEntryId = (childId, templateKey) => `tick:${childId}:${templateKey}`;
 export const visitPackId = (visitId) => `pack:${visitId}`;

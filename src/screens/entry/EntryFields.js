@@ -13,7 +13,7 @@ import { TRACKER, isQuantity } from '../../rules/trackers.js';
 import { unitSymbol } from '../../rules/units.js';
 import { shrinkPicture } from '../../services/device/pictures.js';
 import { LastDose } from './LastDose';
-import { TimeFields } from './TimeFields';
+import { DayField, TimeFields } from './TimeFields';
 
 const NEXT_DOSE_HOURS = [4, 6, 8, 12, 24];
 
@@ -71,6 +71,13 @@ export const EntryFields = ({ base, form, recent }) => {
   const draw = (field) => {
     const { key } = field;
     if (field.kind === 'photo') return <PhotoField key={key} form={form} />;
+    if (key === 'name' && base.data.templateKey) {
+      return (
+        <Label key={key} heading size="lead">
+          {base.data.name}
+        </Label>
+      );
+    }
     if (!field.perChild) {
       return (
         <TrackerField key={key} field={field} {...form.field(key)}>
@@ -107,7 +114,7 @@ export const EntryFields = ({ base, form, recent }) => {
         </Label>
       )}
       {fields.filter(({ key }) => key !== 'note').map(draw)}
-      <TimeFields type={base.type} form={form} />
+      {base.data.dateOnly ? <DayField form={form} /> : <TimeFields type={base.type} form={form} />}
       {fields.filter(({ key }) => key === 'note').map(draw)}
     </Card>
   );

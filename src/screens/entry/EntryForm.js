@@ -57,7 +57,12 @@ export const EntryForm = ({ base, recent, params }) => {
     const moved = entries.map(({ id, ...entry }) =>
       entry.childId === base.childId ? { id, ...entry } : entry,
     );
-    const { result, undo } = await replaceEntry({ before: base.id && base, entries: moved, jpeg: form.jpeg });
+    const { result, undo } = await replaceEntry({
+      before: base.id && base,
+      entries: moved,
+      jpeg: form.jpeg,
+      pinTo: params.pinTo,
+    });
     const names = listed(result.map(({ childId }) => everyChild.find(({ id }) => id === childId).name));
     const value = describeEntry(result[0], prefs, Date.now());
     const brief = result.length === 1 && value && value.length < BRIEF ? `, ${value}` : '';

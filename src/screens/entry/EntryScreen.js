@@ -14,6 +14,7 @@ const RECENT_DAYS = 7;
 /**
  * Opens with `{ entryId }` to edit, or with `{ type, preset }` to add, where `preset` is any part of the
  * new entry. `askEnd` asks when a forgotten timer ended, and `resume` brings back a form that was left.
+ * `pinTo` names the goal or the Visit Pack that a new entry is for.
  */
 export const EntryScreen = ({ route: { params } }) => {
   const { child } = useFamily();

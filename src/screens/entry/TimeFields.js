@@ -1,6 +1,7 @@
 import { Shortcuts } from '../../components/Choices';
 import { DateField } from '../../components/DateField';
-import { MINUTE, toIso } from '../../rules/days.js';
+import { useFamily } from '../../context/FamilyContext';
+import { MINUTE, isPlainDate, localDate, middayOf, toIso, toMs } from '../../rules/days.js';
 import { TRACKER } from '../../rules/trackers.js';
 
 const minutesAgo = (minutes) => toIso(Date.now() - minutes * MINUTE);
@@ -26,6 +27,20 @@ const TimeField = ({ shortcuts, ...field }) => (
     />
   </DateField>
 );
+
+/** For an entry that has a date and no time. A half-typed date passes through, to be refused on saving. */
+export const DayField = ({ form }) => {
+  const { timeZone } = useFamily().prefs;
+  const { value, error, onChange } = form.field('startAt');
+  return (
+    <DateField
+      label="Date"
+      value={Number.isNaN(toMs(value)) ? value : localDate(value, timeZone)}
+      error={error && 'Choose today or an earlier day.'}
+      onChange={(date) => onChange(isPlainDate(date) ? middayOf(date, timeZone, Date.now()) : date)}
+    />
+  );
+};
 
 export const TimeFields = ({ type, form, endOnly }) => (
   <>

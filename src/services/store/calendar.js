@@ -3,6 +3,7 @@
 import { nameKey } from '../../rules/wording.js';
 import { isRunning } from '../../rules/timers.js';
 import { calendarKey, parseKey } from './layout.js';
+import { copyMeasurements } from './measurements.js';
 
 export const entryTags = (entry) => {
   const { type, data } = entry;
@@ -22,6 +23,7 @@ const TAGS = { entry: entryTags, story: () => ['story'] };
 export const markShelf = (view, shelf, before, after) => {
   const { entity, owner, date } = parseKey(shelf);
   if (!TAGS[entity]) return;
+  if (entity === 'entry') copyMeasurements(view, owner, date, before, after);
   const [had, has] = [before, after].map((records) => new Set(records.flatMap(TAGS[entity])));
   const [month, bit] = [date.slice(0, 7), 1 << (Number(date.slice(8)) - 1)];
   for (const tag of new Set([...had, ...has])) {

@@ -1,12 +1,20 @@
 // Changes made on this phone: checked, stamped, stored and queued in the one write.
+import { milestoneOf, templateOf } from '../../rules/milestones.js';
 import { checkRecord, tombstoneOf } from '../../rules/records.js';
 import { Refusal } from '../../rules/Refusal.js';
 import { reasonToRefuse } from '../../rules/roles.js';
-import { nextStamp } from '../../rules/stamps.js';
+import { nextStamp, tickEntryId } from '../../rules/stamps.js';
 import { KEYS } from './layout.js';
 import { currentMember, selfOf, settingsOf } from './queries.js';
 import { enqueue } from './queue.js';
 import { findRecord, findStored, placeRecord } from './shelves.js';
+
+/** However a ticked milestone's entry changes, the checklist follows in the same write. */
+const followTick = (view, stored, incoming) => {
+  const unnoted = { ...view, journal: null };
+  if (templateOf(incoming)) saveRecord(unnoted, 'milestone', milestoneOf(incoming));
+  else if (templateOf(stored)) deleteRecord(unnoted, 'milestone', milestoneOf(stored).id);
+};
 
 const replace = (view, entity, stored, incoming) => {
   const reason = reasonToRefuse(currentMember(view), entity, stored, incoming);
@@ -14,6 +22,7 @@ const replace = (view, entity, stored, incoming) => {
   placeRecord(view, entity, incoming);
   enqueue(view, entity, incoming.id, incoming.deleted ? 'delete' : 'upsert');
   view.journal?.push({ entity, id: incoming.id, before: stored?.deleted ? null : stored });
+  if (entity === 'entry') followTick(view, stored, incoming);
   return incoming;
 };
 
@@ -33,9 +42,21 @@ export const deleteRecord = (view, entity, id) => {
   if (stored) replace(view, entity, stored, tombstoneOf(stored, nextStamp(stored, view.now)));
 };
 
+const newEntryId = (view, entry) => {
+  if (!templateOf(entry)) return view.newId();
+  const id = tickEntryId(entry.childId, entry.data.templateKey);
+  if (findRecord(view, 'entry', id)) throw new Refusal('That milestone is already ticked for this child.');
+  return id;
+};
+
 /** Saves an entry. A new one is this member's, and from home unless it says otherwise. */
 export const saveEntry = (view, entry) =>
-  saveRecord(view, 'entry', { source: 'home', authorId: currentMember(view).id, ...entry });
+  saveRecord(view, 'entry', {
+    source: 'home',
+    authorId: currentMember(view).id,
+    ...entry,
+    id: entry.id ?? newEntryId(view, entry),
+  });
 
 export const saveChild = (view, child) =>
   saveRecord(view, 'child', { familyId: selfOf(view).familyId, ...child });

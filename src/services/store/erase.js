@@ -2,7 +2,7 @@
 import { visitPackId } from '../../rules/stamps.js';
 import { deleteRecord } from './changes.js';
 import { inBatches } from './createStore.js';
-import { KEYS, calendarKey, parseKey, shelfOf } from './layout.js';
+import { KEYS, calendarKey, measurementsKey, parseKey, shelfOf } from './layout.js';
 import { damageReports } from './mend.js';
 import { pruneQueue } from './queue.js';
 import { dropRecord, findRecord, findStored } from './shelves.js';
@@ -19,6 +19,7 @@ export const markForErasing = (view, childId) => {
 
 const holdsOnly = (childId, key) =>
   key === calendarKey(childId) ||
+  key === measurementsKey(childId) ||
   key.startsWith(`draft/${childId}/`) ||
   (key.startsWith('shelf/') && parseKey(key).owner === childId);
 

@@ -36,6 +36,7 @@ export const shelfOf = (entity, record) => {
 export const locatorKey = (entity, id) => `id/${entity}/${id}`;
 
 export const calendarKey = (childId) => `calendar/${childId}`;
+export const measurementsKey = (childId) => `measurements/${childId}`;
 export const queuePageKey = (page) => `queue/${page}`;
 export const draftKey = (childId, date, kind) => `draft/${childId}/${date}/${kind}`;
 export const asideKey = (id) => `aside/${id}`;

@@ -28,7 +28,7 @@ export const mendStore = async (store) => {
   if (lost(listShelf('child'))) {
     await store.write((view) => under('id/child/').forEach((key) => restoreChild(view, key)));
   }
-  if (lost('id/') || lost('calendar/')) {
+  if (lost('id/') || lost('calendar/') || lost('measurements/')) {
     for (const shelf of under('shelf/')) {
       await store.write((view) => {
         const [{ entity }, records] = [parseKey(shelf), view.get(shelf, [])];

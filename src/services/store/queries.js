@@ -40,6 +40,16 @@ export const entriesTagged = (view, childId, tag, days) =>
     .filter((entry) => entryTags(entry).includes(tag))
     .sort(newestFirst);
 
+/** Entries with any of these tags from the latest `days` days that have one, and whether there are more. */
+export const entriesWithAny = (view, childId, tags, days) => {
+  const dates = [...new Set(tags.flatMap((tag) => datesWith(view, childId, tag, days + 1)))].sort();
+  const entries = dates
+    .slice(-days)
+    .flatMap((date) => view.get(entryShelf(childId, date), []))
+    .filter((entry) => entryTags(entry).some((tag) => tags.includes(tag)));
+  return { entries: entries.sort(newestFirst), more: dates.length > days };
+};
+
 export const latestEntry = (view, childId, tag) => entriesTagged(view, childId, tag, 1)[0] ?? null;
 
 /** The latest dose of each medicine, where that dose names a next one. */
