@@ -7,22 +7,31 @@ import { openPhoto } from '../services/photos.js';
 import { Icon } from './Icon';
 import { Label } from './Label';
 
+const FIRST_RETRY = 3_000;
+const LONGEST_RETRY = 60_000;
+
 /** Shows a stored photo by its id, or the `jpeg` bytes of one that is not stored yet. */
 export const SealedPhoto = ({ photoId, jpeg, label = 'Photo', thumb }) => {
   const [styles, palette] = [useStyles(), usePalette()];
   const source = jpeg ?? photoId;
   const [opened, setOpened] = useState({});
   useEffect(() => {
-    let wanted = true;
+    let [wanted, retry] = [true, null];
     const open = async () => {
       const bytes = jpeg ?? (await openPhoto(photoId));
       return bytes && jpegUri(bytes);
     };
-    open()
-      .catch(() => null)
-      .then((uri) => wanted && setOpened({ source, uri }));
+    // Another member's photo may still be on its way, or this phone may be offline.
+    const show = async (delay) => {
+      const uri = await open().catch(() => null);
+      if (!wanted) return;
+      setOpened({ source, uri });
+      if (!uri) retry = setTimeout(show, delay, Math.min(2 * delay, LONGEST_RETRY));
+    };
+    show(FIRST_RETRY);
     return () => {
       wanted = false;
+      clearTimeout(retry);
     };
   }, [jpeg, photoId, source]);
 

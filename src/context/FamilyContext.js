@@ -5,7 +5,9 @@ import { launch, watchForDamage } from '../services/launch.js';
 import { store } from '../services/record.js';
 import { KEYS } from '../services/store/layout.js';
 import { currentMember, listRecords, settingsOf, visibleChildren } from '../services/store/queries.js';
+import { watchWipes } from '../services/wipe.js';
 import { useToday } from './clock.js';
+import { dismissNotice } from './notices.js';
 import { useStored } from './useStored.js';
 
 const FamilyContext = createContext(null);
@@ -59,11 +61,19 @@ const OpenFamily = ({ lastChildId, children: content }) => {
 export const FamilyProvider = ({ children }) => {
   const [state, setState] = useState({});
   useEffect(() => {
-    launch().then(
-      (lastChildId) => setState({ open: true, lastChildId }),
-      (error) => setState({ error }),
-    );
-    return watchForDamage();
+    const open = () =>
+      launch().then(
+        (lastChildId) => setState({ open: true, lastChildId }),
+        (error) => setState({ error }),
+      );
+    // No screen, and no Undo, outlives the record that it was about.
+    const close = () => {
+      dismissNotice();
+      setState({});
+    };
+    open();
+    const stops = [watchForDamage(), watchWipes((begins) => (begins ? close() : open()))];
+    return () => stops.forEach((stop) => stop());
   }, []);
   if (state.error) throw state.error;
   return state.open ? <OpenFamily lastChildId={state.lastChildId}>{children}</OpenFamily> : null;

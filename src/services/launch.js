@@ -1,10 +1,14 @@
 import { discardPlainFiles } from './device/files';
 import { loadFonts } from './device/fonts';
 import { keepOffline } from './device/offline';
+import { photoFiles } from './device/photoFiles';
+import { syncOnceShared } from './familySync.js';
 import { store } from './record.js';
+import { abandonRestore, finishErasing } from './store/erase.js';
 import { KEYS, listShelf } from './store/layout.js';
 import { mendStore } from './store/mend.js';
 import { openRecord } from './store/openRecord.js';
+import { eraseLeftovers } from './wipe.js';
 
 const AFTER_FIRST_SCREEN = 500;
 
@@ -13,6 +17,8 @@ const mend = () => mendStore(store).catch(() => {});
 
 const housekeeping = () => {
   keepOffline();
+  syncOnceShared();
+  finishErasing(store, photoFiles).catch(() => {});
   discardPlainFiles();
 };
 
@@ -20,13 +26,16 @@ const housekeeping = () => {
 export const launch = async () => {
   const fonts = loadFonts().catch(() => {});
   // One read fetches all that the steps below and the first screen begin with.
-  const [{ childId }] = await store.read((view) => [
+  const [{ childId }, restoring] = await store.read((view) => [
     view.get(KEYS.chosen, {}),
-    [KEYS.format, KEYS.self, KEYS.settings, KEYS.damage, listShelf('member'), listShelf('child')].map((key) =>
+    view.get(KEYS.restoring),
+    [KEYS.format, KEYS.self, KEYS.settings, KEYS.damage, KEYS.link, listShelf('member'), listShelf('child')].map((key) =>
       view.get(key),
     ),
   ]);
+  await eraseLeftovers();
   await openRecord(store);
+  if (restoring) await store.write(abandonRestore).catch(() => {});
   await mend();
   await fonts;
   setTimeout(housekeeping, AFTER_FIRST_SCREEN);

@@ -1,8 +1,9 @@
-// The plain files that pickers, the image shrinker and the printer leave in the cache folder.
+// The plain files that pickers, the image shrinker, the printer and exports leave in the cache folder.
 import { Directory, File, Paths } from 'expo-file-system';
 import { fromByteArray } from 'react-native-quick-base64';
 
-const PLAIN_FOLDERS = ['ImagePicker', 'ImageManipulator', 'DocumentPicker', 'Print'];
+export const EXPORT_FOLDER = 'Export';
+const PLAIN_FOLDERS = [EXPORT_FOLDER, 'ImagePicker', 'ImageManipulator', 'DocumentPicker', 'Print'];
 
 export const readBytes = (uri) => new File(uri).bytes();
 

@@ -17,6 +17,14 @@ export const markForErasing = (view, childId) => {
   if (!erasing(view).includes(childId)) view.set(KEYS.erasing, [...erasing(view), childId]);
 };
 
+/** Marks for erasing whatever an unfinished restore has written. */
+export const abandonRestore = (view) => {
+  const restoring = view.get(KEYS.restoring);
+  if (!restoring) return;
+  restoring.childIds.forEach((childId) => markForErasing(view, childId));
+  view.set(KEYS.restoring, null);
+};
+
 const holdsOnly = (childId, key) =>
   key === calendarKey(childId) ||
   key === measurementsKey(childId) ||

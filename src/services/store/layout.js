@@ -12,6 +12,7 @@ export const KEYS = {
   queue: 'queue',
   damage: 'damage',
   erasing: 'erasing',
+  restoring: 'restoring',
   link: 'link',
   uploads: 'uploads',
   refused: 'refused',

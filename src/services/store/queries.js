@@ -9,6 +9,8 @@ export const settingsOf = (view) => view.get(KEYS.settings, {});
 /** `{ familyId, memberId }` of whoever holds this phone. */
 export const selfOf = (view) => view.get(KEYS.self, {});
 
+export const isShared = (view) => Boolean(view.get(KEYS.link));
+
 /** All members or children; or one child's milestones, goals or visits. */
 export const listRecords = (view, entity, childId) => view.get(listShelf(entity, childId), []);
 

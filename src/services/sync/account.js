@@ -1,8 +1,8 @@
 // The phone's account on a family server, and the family's photo key. Both live among the secrets.
 import { familyServer } from '../../api/familyServer.js';
+import { SECRETS } from '../secretNames.js';
 
-const ACCOUNT = 'account';
-const PHOTO_KEY = 'photoKey';
+const { account: ACCOUNT, photoKey: PHOTO_KEY } = SECRETS;
 
 /** Gives `{ server, credential, token, purpose }`, and only for the server that it was made for. */
 export const readAccount = async (secrets, server) => {
