@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
-import { SPACE } from '../constants/theme.js';
+import { SIZE, SPACE } from '../constants/theme.js';
 import { usePalette } from '../context/LookContext';
 import { Fill } from './Card';
 import { Icon, IconBadge } from './Icon';
@@ -28,6 +28,14 @@ export const LinkRow = ({ label, detail, icon, hue, onPress }) => (
 );
 
 /** `name` is what is read out, where the label alone would not tell two rows apart. */
+/** The same row, where it leads nowhere. */
+export const FactRow = ({ label, detail, icon, hue }) => (
+  <View accessible style={[styles.row, styles.tall]}>
+    {icon && <IconBadge name={icon} hue={hue} />}
+    <Words label={label} detail={detail} />
+  </View>
+);
+
 export const CheckRow = ({ label, name = label, detail, value, onChange, disabled }) => {
   const palette = usePalette();
   return (
@@ -71,5 +79,6 @@ export const SwitchRow = ({ label, value, onChange, disabled }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  tall: { minHeight: SIZE.target },
   still: { pointerEvents: 'none' },
 });

@@ -9,8 +9,11 @@ import { memo } from 'react';
 import { useColorScheme } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useFamily } from '../context/FamilyContext';
+import { useIsShared } from '../context/useSharing.js';
+import { StackChildGuard } from './ChildGuard';
 import { useBrowserBack } from './useBrowserBack';
-import { FAMILY_ROUTES, SETUP_ROUTES } from './routes.js';
+import { useInviteLinks } from './useInviteLinks.js';
+import { CHILD_ROUTES, FAMILY_ROUTES, SETUP_ROUTES } from './routes.js';
 
 // In a browser this takes the tabs that are out of sight out of the page.
 enableScreens();
@@ -21,20 +24,34 @@ const OPTIONS = { headerShown: false, animation: 'none', gestureEnabled: true, c
 const screensOf = (routes) =>
   Object.entries(routes).map(([name, load]) => <Stack.Screen key={name} name={name} getComponent={load} />);
 
-const [FAMILY_SCREENS, SETUP_SCREENS] = [FAMILY_ROUTES, SETUP_ROUTES].map(screensOf);
+// The keys close a screen that both groups have, when onboarding ends on it.
+const SETUP_SCREENS = <Stack.Group navigationKey="setup">{screensOf(SETUP_ROUTES)}</Stack.Group>;
+const FAMILY_SCREENS = (
+  <Stack.Group navigationKey="family">
+    {screensOf(FAMILY_ROUTES)}
+    <Stack.Group screenLayout={({ children }) => <StackChildGuard>{children}</StackChildGuard>}>
+      {screensOf(CHILD_ROUTES)}
+    </Stack.Group>
+  </Stack.Group>
+);
 
-const Screens = memo(function Screens({ hasChild }) {
+const Screens = memo(function Screens({ hasRecord }) {
   const container = useNavigationContainerRef();
   useBrowserBack(container);
+  useInviteLinks(container);
   return (
     <NavigationContainer
       ref={container}
       theme={useColorScheme() === 'dark' ? DarkTheme : DefaultTheme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={OPTIONS}>{hasChild ? FAMILY_SCREENS : SETUP_SCREENS}</Stack.Navigator>
+      <Stack.Navigator screenOptions={OPTIONS}>{hasRecord ? FAMILY_SCREENS : SETUP_SCREENS}</Stack.Navigator>
     </NavigationContainer>
   );
 });
 
-export const RootNavigator = () => <Screens hasChild={Boolean(useFamily().child)} />;
+export const RootNavigator = () => {
+  const [{ everyChild, settings }, shared] = [useFamily(), useIsShared()];
+  const hasRecord = everyChild.length > 0 || settings.onboarded || shared;
+  return hasRecord === undefined ? null : <Screens hasRecord={hasRecord} />;
+};

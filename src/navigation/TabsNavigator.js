@@ -5,10 +5,12 @@ import { Label } from '../components/Label';
 import { Tap } from '../components/Tap';
 import { BAR_TEXT_SCALE, RADIUS, SIZE, SPACE } from '../constants/theme.js';
 import { themed, usePalette } from '../context/LookContext';
+import { FamilyScreen } from '../screens/family/FamilyScreen';
 import { GrowthLeafScreen } from '../screens/growth/GrowthLeafScreen';
 import { PreferencesScreen } from '../screens/settings/PreferencesScreen';
 import { TimelineScreen } from '../screens/timeline/TimelineScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
+import { TabChildGuard } from './ChildGuard';
 
 const Tabs = createBottomTabNavigator();
 
@@ -16,8 +18,15 @@ const TABS = {
   Today: { icon: 'home-outline', load: () => TodayScreen },
   Timeline: { icon: 'format-list-bulleted', load: () => TimelineScreen },
   Growth: { icon: 'leaf', load: () => GrowthLeafScreen },
-  Settings: { icon: 'cog-outline', load: () => PreferencesScreen },
+  Family: { icon: 'account-group-outline', load: () => FamilyScreen, childless: true },
+  Settings: { icon: 'cog-outline', load: () => PreferencesScreen, childless: true },
 };
+
+const guarded = ({ route, navigation, children }) => (
+  <TabChildGuard route={route} navigation={navigation}>
+    {children}
+  </TabChildGuard>
+);
 
 const HaloBar = ({ state, navigation, insets }) => {
   const [styles, palette] = [useStyles(), usePalette()];
@@ -56,8 +65,8 @@ const HaloBar = ({ state, navigation, insets }) => {
 
 export const TabsNavigator = () => (
   <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <HaloBar {...props} />}>
-    {Object.entries(TABS).map(([name, { load }]) => (
-      <Tabs.Screen key={name} name={name} getComponent={load} />
+    {Object.entries(TABS).map(([name, { load, childless }]) => (
+      <Tabs.Screen key={name} name={name} getComponent={load} layout={childless ? undefined : guarded} />
     ))}
   </Tabs.Navigator>
 );

@@ -1,5 +1,11 @@
 // Each screen is named through a function, so that its code runs only when it is first opened.
+import { RestoreScreen } from '../screens/data/RestoreScreen';
 import { EntryScreen } from '../screens/entry/EntryScreen';
+import { InviteScreen } from '../screens/family/InviteScreen';
+import { JoinScreen } from '../screens/family/JoinScreen';
+import { MemberScreen } from '../screens/family/MemberScreen';
+import { RecoveryScreen } from '../screens/family/RecoveryScreen';
+import { StartSharingScreen } from '../screens/family/StartSharingScreen';
 import { GoalFormScreen } from '../screens/growth/GoalFormScreen';
 import { GoalScreen } from '../screens/growth/GoalScreen';
 import { HubScreen } from '../screens/growth/HubScreen';
@@ -16,15 +22,29 @@ import { VisitFormScreen } from '../screens/visits/VisitFormScreen';
 import { VisitPackScreen } from '../screens/visits/VisitPackScreen';
 import { TabsNavigator } from './TabsNavigator';
 
-/** Until the record has a child. */
+const WAYS_IN = { Join: () => JoinScreen, Restore: () => RestoreScreen };
+
+/** Until the phone has a record. */
 export const SETUP_ROUTES = {
   Welcome: () => WelcomeScreen,
   FirstChild: () => FirstChildScreen,
   FirstTrackers: () => FirstTrackersScreen,
+  ...WAYS_IN,
 };
 
+/** These work with no child. */
 export const FAMILY_ROUTES = {
   Tabs: () => TabsNavigator,
+  Child: () => ChildScreen,
+  StartSharing: () => StartSharingScreen,
+  Recovery: () => RecoveryScreen,
+  Invite: () => InviteScreen,
+  Member: () => MemberScreen,
+  ...WAYS_IN,
+};
+
+/** These can count on `useFamily().child`. */
+export const CHILD_ROUTES = {
   Entry: () => EntryScreen,
   Milk: () => MilkScreen,
   Story: () => StoryScreen,
@@ -36,5 +56,4 @@ export const FAMILY_ROUTES = {
   VisitForm: () => VisitFormScreen,
   VisitPack: () => VisitPackScreen,
   Pin: () => PinScreen,
-  Child: () => ChildScreen,
 };

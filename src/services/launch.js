@@ -29,9 +29,15 @@ export const launch = async () => {
   const [{ childId }, restoring] = await store.read((view) => [
     view.get(KEYS.chosen, {}),
     view.get(KEYS.restoring),
-    [KEYS.format, KEYS.self, KEYS.settings, KEYS.damage, KEYS.link, listShelf('member'), listShelf('child')].map((key) =>
-      view.get(key),
-    ),
+    [
+      KEYS.format,
+      KEYS.self,
+      KEYS.settings,
+      KEYS.damage,
+      KEYS.link,
+      listShelf('member'),
+      listShelf('child'),
+    ].map((key) => view.get(key)),
   ]);
   await eraseLeftovers();
   await openRecord(store);

@@ -3,6 +3,7 @@ import { Card, Fill, Row } from '../../components/Card';
 import { IconBadge } from '../../components/Icon';
 import { Label } from '../../components/Label';
 import { LockSwitch } from '../../components/LockSwitch';
+import { RemovedCard } from './RemovedCard';
 import { Step } from './Step';
 
 const PROMISES = [
@@ -25,8 +26,17 @@ export const WelcomeScreen = ({ navigation }) => (
   <Step
     number={1}
     title="Welcome"
-    footer={<Button label="Continue" onPress={() => navigation.navigate('FirstChild')} />}
+    footer={
+      <>
+        <Button label="Continue" onPress={() => navigation.navigate('FirstChild')} />
+        <Row wrap>
+          <Button quiet grow label="Join a family" onPress={() => navigation.navigate('Join')} />
+          <Button quiet grow label="Restore" onPress={() => navigation.navigate('Restore')} />
+        </Row>
+      </>
+    }
   >
+    <RemovedCard />
     <Card group>
       {PROMISES.map(([icon, hue, title, text]) => (
         <Row key={title}>

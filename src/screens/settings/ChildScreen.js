@@ -1,5 +1,5 @@
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { BlankCard, Card } from '../../components/Card';
 import { ChildFields, TrackerTicks } from '../../components/ChildFields';
 import { Page } from '../../components/Page';
 import { useLeaveGuard } from '../../components/useLeaveGuard.js';
@@ -8,6 +8,7 @@ import { useChildForm } from '../../context/useChildForm.js';
 import { useOnce } from '../../context/useOnce.js';
 import { store } from '../../services/record.js';
 import { saveChild } from '../../services/store/changes.js';
+import { ChildActions } from './ChildActions';
 
 export const ChildScreen = ({ route }) => {
   const { everyChild, selectChild } = useFamily();
@@ -24,6 +25,18 @@ export const ChildScreen = ({ route }) => {
     return leave();
   };
 
+  if (route.params?.childId && !stored) {
+    return (
+      <Page title="Child">
+        <BlankCard
+          icon="trash-can-outline"
+          title="This child was deleted"
+          hint="Go back to see the others."
+        />
+        {question}
+      </Page>
+    );
+  }
   return (
     <Page title={stored?.name ?? 'Add a child'} footer={<Button label="Save" onPress={() => once(save)} />}>
       <Card group>
@@ -34,6 +47,7 @@ export const ChildScreen = ({ route }) => {
           <TrackerTicks {...form} />
         </Card>
       )}
+      {stored && <ChildActions child={stored} leave={leave} />}
       {question}
     </Page>
   );

@@ -6,10 +6,12 @@ import { Page } from '../../components/Page';
 import { LinkRow } from '../../components/Rows';
 import { useFamily } from '../../context/FamilyContext';
 import { attempt } from '../../context/notices.js';
+import { useIsShared } from '../../context/useSharing.js';
 import { manages } from '../../rules/roles.js';
 import { dateText } from '../../rules/wording.js';
 import { store } from '../../services/record.js';
 import { saveSettings } from '../../services/store/changes.js';
+import { DataCard } from '../data/DataCard';
 import { TrackerSwitches } from './TrackerSwitches';
 
 const UNITS = [
@@ -18,7 +20,8 @@ const UNITS = [
 ];
 
 export const PreferencesScreen = ({ navigation }) => {
-  const { me, everyChild, prefs } = useFamily();
+  const { me, child, everyChild, prefs } = useFamily();
+  const shared = useIsShared();
   return (
     <Page tab title="Settings">
       {manages(me) && (
@@ -45,7 +48,17 @@ export const PreferencesScreen = ({ navigation }) => {
         />
         <LockSwitch />
       </Card>
-      {manages(me) && <TrackerSwitches />}
+      {manages(me) && child && <TrackerSwitches />}
+      <DataCard>
+        {shared && (
+          <LinkRow
+            icon="key-outline"
+            hue="amber"
+            label="Recovery code"
+            onPress={() => navigation.navigate('Recovery')}
+          />
+        )}
+      </DataCard>
     </Page>
   );
 };

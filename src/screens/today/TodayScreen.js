@@ -13,7 +13,9 @@ import { careToday } from '../../services/store/care.js';
 import { milkStock } from '../../services/store/queries.js';
 import { CareDock } from './CareDock';
 import { DamageCard } from './DamageCard';
+import { PhoneOnlyCard } from './PhoneOnlyCard';
 import { Snapshot } from './Snapshot';
+import { SyncLine } from './SyncLine';
 
 const careOfAll = (view, { children, everyChild, today, timeZone }) => ({
   careOf: new Map(children.map((child) => [child.id, careToday(view, child, today, timeZone)])),
@@ -60,7 +62,9 @@ export const TodayScreen = ({ navigation }) => {
           <Label heading={1} size="title">
             Today
           </Label>
-          <Label size="small">{dateText(today, prefs, 'weekday')}</Label>
+          <SyncLine>
+            <Label size="small">{dateText(today, prefs, 'weekday')}</Label>
+          </SyncLine>
         </Fill>
         <Button
           quiet
@@ -71,6 +75,7 @@ export const TodayScreen = ({ navigation }) => {
       </Row>
       <DamageCard />
       <Snapshot cards={cards} />
+      <PhoneOnlyCard />
     </Page>
   );
 };

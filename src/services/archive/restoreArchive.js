@@ -68,7 +68,8 @@ export const restoreArchive = async ({ store, fflate, source, photoFiles, keepPh
   const step = () => onProgress?.((done += 1) / total);
 
   const lists = await checkArchive(archive, step);
-  if (!lists.child.length) throw new Refusal('This export has no child in it, so there is nothing to restore.');
+  if (!lists.child.length)
+    throw new Refusal('This export has no child in it, so there is nothing to restore.');
   await cleanUp();
   const id = await store.write((view) => begin(view, lists.child));
   const write = (change) =>

@@ -65,7 +65,7 @@ const locateDirectory = async (slice, size) => {
 const listFiles = ({ strFromU8 }, directory) => {
   const { u16, u32, u64 } = numbersIn(directory);
   const files = new Map();
-  for (let at = 0; at < directory.length; ) {
+  for (let at = 0; at < directory.length;) {
     check(u32(at) === LISTING);
     const nameEnd = at + LISTING_BYTES + u16(at + 28);
     // Past 4 GB, a number that does not fit is in the extra field with id 1.
