@@ -1,9 +1,10 @@
 // Builds the production browser app into dist/, unless it is already up to date.
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, readFileSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import READERS from './readers.cjs';
 import { run } from './run.js';
 
 const OUT = 'dist';
@@ -19,6 +20,7 @@ const INPUTS = [
   'public',
   'src',
   'scripts/build-web.js',
+  'scripts/readers.cjs',
 ];
 
 const filesIn = (path) =>
@@ -34,6 +36,15 @@ const addServiceWorker = () =>
   generateSW({
     globDirectory: OUT,
     globPatterns: ['**/*.{html,js,ttf,png,ico}'],
+    // The report readers are large, so a browser keeps them only once it has used them.
+    globIgnores: ['readers/**'],
+    runtimeCaching: [
+      {
+        urlPattern: /\/readers\//,
+        handler: 'NetworkFirst',
+        options: { cacheName: 'readers', networkTimeoutSeconds: 3 },
+      },
+    ],
     swDest: `${OUT}/sw.js`,
     navigateFallback: '/index.html',
     maximumFileSizeToCacheInBytes: 8_000_000,
@@ -58,6 +69,7 @@ const compress = () => {
 const wanted = fingerprint();
 if (!existsSync(`${OUT}/sw.js`) || !existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== wanted) {
   run('expo', ['export', '--platform', 'web', '--output-dir', OUT]);
+  for (const [address, file] of READERS) cpSync(file, join(OUT, address));
   await addServiceWorker();
   compress();
   mkdirSync('build', { recursive: true });

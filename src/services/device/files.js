@@ -7,6 +7,8 @@ const PLAIN_FOLDERS = [EXPORT_FOLDER, 'ImagePicker', 'ImageManipulator', 'Docume
 
 export const readBytes = (uri) => new File(uri).bytes();
 
+export const fileSize = async (uri) => new File(uri).size;
+
 export const discardFile = (uri) => {
   const file = new File(uri);
   if (file.exists) file.delete();
