@@ -13,6 +13,8 @@ import { MeasurementsScreen } from '../screens/growth/MeasurementsScreen';
 import { FirstChildScreen } from '../screens/onboarding/FirstChildScreen';
 import { FirstTrackersScreen } from '../screens/onboarding/FirstTrackersScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+import { ScanReviewScreen } from '../screens/scan/ScanReviewScreen';
+import { ScanScreen } from '../screens/scan/ScanScreen';
 import { ChildScreen } from '../screens/settings/ChildScreen';
 import { MemoriesScreen } from '../screens/story/MemoriesScreen';
 import { StoryScreen } from '../screens/story/StoryScreen';
@@ -47,6 +49,8 @@ export const FAMILY_ROUTES = {
 export const CHILD_ROUTES = {
   Entry: () => EntryScreen,
   Milk: () => MilkScreen,
+  Scan: () => ScanScreen,
+  ScanReview: () => ScanReviewScreen,
   Story: () => StoryScreen,
   Memories: () => MemoriesScreen,
   Measurements: () => MeasurementsScreen,

@@ -24,7 +24,8 @@ import { EntryRow } from './EntryRow';
 
 const ALL = 'all';
 
-export const TimelineScreen = ({ navigation }) => {
+/** Opens on today, or on the `date` of its route. */
+export const TimelineScreen = ({ navigation, route: { params } }) => {
   const { me, child, everyChild, prefs, today } = useFamily();
   const { timeZone } = prefs;
   const now = useNow();
@@ -32,6 +33,12 @@ export const TimelineScreen = ({ navigation }) => {
   const [pinnedDate, setPinnedDate] = useState(null);
   const [filter, setFilter] = useState(ALL);
   const [adding, setAdding] = useState(false);
+  const [followed, setFollowed] = useState(null);
+  if (params?.date && params !== followed) {
+    setFollowed(params);
+    setPinnedDate(params.date === today ? null : params.date);
+    setFilter(ALL);
+  }
   const date = pinnedDate ?? today;
   const day = useStored((view) => dayOfCare(view, child.id, date, timeZone), [child.id, date, timeZone]);
 

@@ -1,4 +1,4 @@
-import { Button } from '../../components/Button';
+import { Button, RoundButton } from '../../components/Button';
 import { Fill, Row } from '../../components/Card';
 import { ChildSwitcher } from '../../components/ChildSwitcher';
 import { Label } from '../../components/Label';
@@ -7,6 +7,7 @@ import { useNow } from '../../context/clock.js';
 import { useFamily } from '../../context/FamilyContext';
 import { useStored } from '../../context/useStored.js';
 import { ageText } from '../../rules/ages.js';
+import { manages } from '../../rules/roles.js';
 import { snapshotCards, statusLines } from '../../rules/snapshot.js';
 import { dateText, dotted } from '../../rules/wording.js';
 import { careToday } from '../../services/store/care.js';
@@ -30,7 +31,7 @@ const careOfAll = (view, { children, everyChild, today, timeZone }) => ({
 const NOT_LOADED = { entries: [], wakings: [], running: [], latest: {}, doses: [] };
 
 export const TodayScreen = ({ navigation }) => {
-  const { child, children, everyChild, members, prefs, today } = useFamily();
+  const { child, children, everyChild, me, members, prefs, today } = useFamily();
   const { timeZone } = prefs;
   const now = useNow();
   const stored = useStored(
@@ -66,6 +67,9 @@ export const TodayScreen = ({ navigation }) => {
             <Label size="small">{dateText(today, prefs, 'weekday')}</Label>
           </SyncLine>
         </Fill>
+        {manages(me) && (
+          <RoundButton label="Scan report" icon="line-scan" onPress={() => navigation.navigate('Scan')} />
+        )}
         <Button
           quiet
           icon="book-open-page-variant-outline"
