@@ -12,19 +12,23 @@ import { LIMITS_TEXT } from '../../rules/reportLimits.js';
 import { AddByHand } from './AddByHand';
 import { useReportReader } from './useReportReader.js';
 
-const Reading = ({ progress, onStop }) => (
-  <Card group title="Reading the report…">
-    <View>
-      <ProgressBar
-        aria-label="Reading the report"
-        indeterminate={progress === undefined}
-        progress={progress}
-        color={usePalette().blue.solid}
-      />
-    </View>
-    <Button quiet label="Cancel" onPress={onStop} />
-  </Card>
-);
+const Reading = ({ progress, onStop }) => {
+  const { blue, line } = usePalette();
+  return (
+    <Card group title="Reading the report…">
+      <View>
+        <ProgressBar
+          aria-label="Reading the report"
+          indeterminate={progress === undefined}
+          progress={progress}
+          color={blue.solid}
+          style={{ backgroundColor: line }}
+        />
+      </View>
+      <Button quiet label="Cancel" onPress={onStop} />
+    </Card>
+  );
+};
 
 export const ScanScreen = () => {
   const { child, children, today } = useFamily();
