@@ -60,7 +60,7 @@ export const recognize = async (imageUri, { onProgress, signal } = {}) => {
     if (signal?.aborted) return '';
     const stopped = new Promise((resolve) => signal?.addEventListener('abort', () => resolve('')));
     // Tesseract reads row by row. The spaces that it keeps show where a table's cells part.
-    await worker.setParameters({ preserve_interword_spaces: '1' });
+    await worker.setParameters({ preserve_interword_spaces: '1', debug_file: '/dev/null' });
     const read = worker.recognize(canvas, { rotateAuto: true });
     return await Promise.race([read.then(({ data }) => data.text.replace(/ {3,}/g, '\t')), stopped]);
   } finally {
