@@ -65,7 +65,11 @@ const fieldShape = (field) => {
 };
 
 const dataShape = ({ fields, anyOf }) => {
-  const own = fields.map((f) => [f.key, f.required ? fieldShape(f) : v.nullish(fieldShape(f))]);
+  // A required key that is missing becomes null, so that the field itself says what is needed.
+  const own = fields.map((f) => [
+    f.key,
+    f.required ? v.optional(fieldShape(f), null) : v.nullish(fieldShape(f)),
+  ]);
   const data = shape({ note: v.nullish(text('Note', LONG_TEXT_MAX)), ...Object.fromEntries(own) });
   if (!anyOf) return data;
   const labels = fields.filter(({ key }) => anyOf.includes(key)).map(({ label }) => label.toLowerCase());
