@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet, View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 import { FACE, SIZE, SPACE, TYPE } from '../../constants/theme.js';
 import { usePalette } from '../../context/LookContext';
@@ -59,7 +59,10 @@ const Plot = ({ points, unit, width }) => {
 
 /** `label` says in words what the picture shows. */
 export const GrowthChart = ({ label, ...plot }) => {
-  const [width, setWidth] = useState(0);
+  // Starts from a card's usual width, so that the chart need not wait to be measured.
+  const [width, setWidth] = useState(
+    () => Math.min(Dimensions.get('window').width, SIZE.column) - 4 * SPACE.lg,
+  );
   return (
     <View
       accessible
@@ -68,7 +71,7 @@ export const GrowthChart = ({ label, ...plot }) => {
       style={styles.frame}
       onLayout={({ nativeEvent }) => setWidth((old) => nativeEvent.layout.width || old)}
     >
-      {width > 0 && <Plot {...plot} width={width} />}
+      <Plot {...plot} width={width} />
     </View>
   );
 };
