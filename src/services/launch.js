@@ -6,8 +6,10 @@ import { syncOnceShared } from './familySync.js';
 import { store } from './record.js';
 import { abandonRestore, finishErasing } from './store/erase.js';
 import { KEYS, listShelf } from './store/layout.js';
+import { measurementsOf } from './store/measurements.js';
 import { mendStore } from './store/mend.js';
 import { openRecord } from './store/openRecord.js';
+import { visibleChildren } from './store/queries.js';
 import { eraseLeftovers } from './wipe.js';
 
 const AFTER_FIRST_SCREEN = 500;
@@ -20,6 +22,8 @@ const housekeeping = () => {
   syncOnceShared();
   finishErasing(store, photoFiles).catch(() => {});
   discardPlainFiles();
+  // With these in memory, Growth Leaf draws its chart in its first frame.
+  store.read((view) => visibleChildren(view).map(({ id }) => measurementsOf(view, id))).catch(() => {});
 };
 
 /** Does all that must happen before the first screen, and gives the child who was last chosen. */

@@ -63,6 +63,7 @@ export const Checklist = () => {
   const band = chosen ?? bandFor(child, today);
   const [younger, older] = [-1, 1].map((step) => AGE_BANDS[AGE_BANDS.indexOf(band) + step]);
   const { corrected } = describeAges(child, today);
+  if (!records) return null;
   return (
     <Card group title="Milestones">
       {corrected && <Label size="small" tone="muted">{`Age used: ${corrected} (corrected)`}</Label>}
@@ -83,16 +84,15 @@ export const Checklist = () => {
           onPress={() => setChosen(older)}
         />
       </Row>
-      {records &&
-        templatesIn(band).map((template) => (
-          <Item
-            key={template.templateKey}
-            template={template}
-            reached={records.find(
-              ({ templateKey, achievedAt }) => achievedAt && templateKey === template.templateKey,
-            )}
-          />
-        ))}
+      {templatesIn(band).map((template) => (
+        <Item
+          key={template.templateKey}
+          template={template}
+          reached={records.find(
+            ({ templateKey, achievedAt }) => achievedAt && templateKey === template.templateKey,
+          )}
+        />
+      ))}
       <Label size="caption" tone="muted">
         {CREDIT}
       </Label>

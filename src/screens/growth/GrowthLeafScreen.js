@@ -9,12 +9,14 @@ import { SPACE } from '../../constants/theme.js';
 import { useFamily } from '../../context/FamilyContext';
 import { describeAges } from '../../rules/ages.js';
 import { manages } from '../../rules/roles.js';
+import { useNextPackAhead } from '../visits/useVisits.js';
 import { ChartCard } from './ChartCard';
 import { Checklist } from './Checklist';
 
 export const GrowthLeafScreen = ({ navigation }) => {
   const { me, child, today } = useFamily();
   const { age, corrected } = describeAges(child, today);
+  useNextPackAhead();
   return (
     <Page tab title="Growth Leaf" footer={<Disclaimer />}>
       <ChildSwitcher />

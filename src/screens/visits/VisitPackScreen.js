@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Button, RoundButton } from '../../components/Button';
 import { BlankCard, Card, Row } from '../../components/Card';
 import { ChildSwitcher } from '../../components/ChildSwitcher';
@@ -24,6 +24,8 @@ const Pack = ({ visit, form, onEdit }) => {
   const { child, prefs } = useFamily();
   const visitId = visit.id;
   const pack = useStored((view) => openPack(view, visitId), [visitId]);
+  // The observations start below the fold, so the first frame does not wait for them.
+  const settled = useDeferredValue(true, false);
   const [busy, setBusy] = useState(false);
   const once = useOnce();
   const exportIt = async () => {
@@ -49,7 +51,7 @@ const Pack = ({ visit, form, onEdit }) => {
         </Row>
       </Card>
       {pack && <QuestionsCard questions={pack.questions} form={form} />}
-      {pack && (
+      {pack && settled && (
         <PinnedCard
           title="Observations"
           hint="Pin what you have noticed and want to bring up."

@@ -3,8 +3,9 @@
 import { oldestFirst } from '../../rules/days.js';
 import { Refusal } from '../../rules/Refusal.js';
 import { visitPackId } from '../../rules/stamps.js';
-import { withId } from '../../rules/visits.js';
+import { splitVisits, withId } from '../../rules/visits.js';
 import { deleteRecord, saveRecord } from './changes.js';
+import { listRecords } from './queries.js';
 import { findRecord } from './shelves.js';
 
 const living = (view, entity, id) => {
@@ -62,6 +63,9 @@ export const pinNewEntries = (view, holder, entries) => {
     .filter(({ childId }) => childId === plan?.childId)
     .forEach(({ id }) => pinEntry(view, holder, id, true));
 };
+
+export const visitsOf = (view, childId, today, timeZone) =>
+  splitVisits(listRecords(view, 'visit', childId), today, timeZone);
 
 export const openPack = (view, visitId) => ({
   questions: packOf(view, visitId).questions,
