@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Label } from '../../components/Label';
 import { Progress } from '../../components/Progress';
@@ -14,6 +14,8 @@ const stayOpen = () => {};
 export const useLongJob = (title) => {
   const [percent, setPercent] = useState(null);
   const cancelled = useRef(false);
+  // A browser's Back closes the screen under the sheet, and the job must not go on unseen.
+  useEffect(() => () => void (cancelled.current = true), []);
 
   const run = async (job) => {
     let shown = 0;

@@ -1,15 +1,18 @@
+import { Linking, Platform } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Field } from '../../components/Field';
 import { Label } from '../../components/Label';
 import { Page } from '../../components/Page';
-import { parseInvite } from '../../rules/invitations.js';
+import { inviteLinks, parseInvite } from '../../rules/invitations.js';
 import { familySync } from '../../services/familySync.js';
 import { DataCard } from '../data/DataCard';
 import { PastedField, usePasted } from './Pasted';
 
 const JoinPage = ({ link }) => {
   const form = usePasted(link, (text) => familySync().join(text));
-  const server = parseInvite(form.text)?.server;
+  const invite = parseInvite(form.text);
+  const server = invite?.server;
   const hasRecord = form.failure?.details?.hasRecord;
   return (
     <Page
@@ -32,6 +35,18 @@ const JoinPage = ({ link }) => {
           <Label size="small" tone="muted">
             Join only if you know who sent you this link.
           </Label>
+        </Card>
+      )}
+      {invite && !hasRecord && Platform.OS === 'web' && (
+        <Card group>
+          <Field hint="An invite works only once. If you have the phone app, join there instead of in this browser.">
+            <Button
+              quiet
+              icon="cellphone"
+              label="Open in the phone app"
+              onPress={() => Linking.openURL(inviteLinks(invite).appLink, '_self')}
+            />
+          </Field>
         </Card>
       )}
       {hasRecord && <DataCard />}

@@ -1,7 +1,9 @@
 // The form for an invite link or a recovery code.
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { TextField } from '../../components/Field';
+import { SIZE, TYPE } from '../../constants/theme.js';
 import { failureText } from '../../context/notices.js';
 import { useSlowOnce } from '../../context/useSlowOnce.js';
 
@@ -31,6 +33,7 @@ export const usePasted = (initial, redeem) => {
 export const PastedField = ({ form, ...rest }) => (
   <TextField
     multiline
+    style={styles.field}
     autoCapitalize="none"
     autoCorrect={false}
     spellCheck={false}
@@ -40,3 +43,5 @@ export const PastedField = ({ form, ...rest }) => (
     {...rest}
   />
 );
+
+const styles = StyleSheet.create({ field: { minHeight: 3 * SIZE.target, fontSize: TYPE.small } });
