@@ -35,6 +35,7 @@ const Panel = ({ title, onClose, children }) => {
     <KeyboardAvoidingView
       behavior="padding"
       aria-modal={Platform.OS === 'ios' || undefined}
+      onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.scrim]}
     >
       <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
