@@ -37,6 +37,7 @@ export const SETUP_ROUTES = {
 /** These work with no child. */
 export const FAMILY_ROUTES = {
   Tabs: () => TabsNavigator,
+  Entry: () => EntryScreen,
   Child: () => ChildScreen,
   StartSharing: () => StartSharingScreen,
   Recovery: () => RecoveryScreen,
@@ -47,7 +48,6 @@ export const FAMILY_ROUTES = {
 
 /** These can count on `useFamily().child`. */
 export const CHILD_ROUTES = {
-  Entry: () => EntryScreen,
   Milk: () => MilkScreen,
   Scan: () => ScanScreen,
   ScanReview: () => ScanReviewScreen,

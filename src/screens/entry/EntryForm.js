@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { Button, RoundButton } from '../../components/Button';
+import { ChildGonePage } from '../../components/ChildGonePage';
 import { Label } from '../../components/Label';
 import { Page } from '../../components/Page';
 import { useLeaveGuard } from '../../components/useLeaveGuard.js';
@@ -25,6 +26,7 @@ export const EntryForm = ({ base, recent, params }) => {
   const navigation = useNavigation();
   const { me, everyChild, prefs } = useFamily();
   const form = useEntryForm(base, params);
+  const { edits, childIds, childGone } = form;
   const { label } = TRACKER[base.type];
   const once = useOnce();
 
@@ -34,16 +36,18 @@ export const EntryForm = ({ base, recent, params }) => {
     ({ kind, key }) => kind === 'text' && touched.some((edit) => edit[key]?.trim()),
   );
   const needsAsking = hasWords || Boolean(form.jpeg);
-  const [question, leave] = useLeaveGuard(needsAsking);
+  const [question, leave] = useLeaveGuard(needsAsking && !childGone);
   const finished = useRef(false);
-  const { edits, childIds } = form;
   useEffect(() => {
-    if (needsAsking || !Object.keys(edits).length) return undefined;
-    const reopen = () => navigation.navigate('Entry', { ...params, resume: { edits, childIds } });
+    if (needsAsking || childGone || !Object.keys(edits).length) return undefined;
+    const preset = { ...params.preset, childId: base.childId, startAt: base.startAt };
+    const reopen = () => navigation.navigate('Entry', { ...params, preset, resume: { edits, childIds } });
     return navigation.addListener('beforeRemove', () => {
       if (!finished.current) tell(`${label} not saved`, [{ label: 'Reopen', run: reopen }]);
     });
-  }, [navigation, needsAsking, edits, childIds, params, label]);
+  }, [navigation, needsAsking, childGone, edits, childIds, params, base, label]);
+
+  if (childGone) return <ChildGonePage />;
 
   const finish = () => {
     finished.current = true;

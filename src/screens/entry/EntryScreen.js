@@ -20,7 +20,7 @@ export const EntryScreen = ({ route: { params } }) => {
   const { child } = useFamily();
   const { entryId, preset } = params;
   const [openedAt] = useState(() => toIso(Date.now()));
-  const [childId] = useState(child.id);
+  const [childId] = useState(preset?.childId ?? child?.id);
   const found = useStored(
     (view) => {
       const entry = entryId && findRecord(view, 'entry', entryId);

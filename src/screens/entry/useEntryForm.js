@@ -13,12 +13,17 @@ const ASKED_END = {
  * a sibling's own dose or side under that child's id.
  */
 export const useEntryForm = (base, { askEnd, resume }) => {
-  const { prefs } = useFamily();
+  const { children, everyChild, prefs } = useFamily();
   const { units } = prefs;
   const [edits, setEdits] = useState(resume?.edits ?? {});
-  const [childIds, setChildIds] = useState(resume?.childIds ?? [base.childId]);
+  const [pickedIds, setChildIds] = useState(resume?.childIds ?? [base.childId]);
   const [jpeg, setJpeg] = useState(null);
   const [checkedAt, setCheckedAt] = useState(() => (askEnd ? Date.now() : null));
+
+  // A child may be deleted or unshared while the form is open. It carries on for those who are left.
+  const isHere = (childId) => everyChild.some(({ id }) => id === childId);
+  const childIds = pickedIds.filter(isHere);
+  const nobodyLeft = !childIds.length && (pickedIds.length > 0 || children.length < 2);
 
   const ownKeys = formFields(base.type)
     .filter(({ perChild }) => perChild)
@@ -52,6 +57,7 @@ export const useEntryForm = (base, { askEnd, resume }) => {
     edits,
     childIds,
     setChildIds,
+    childGone: nobodyLeft || (Boolean(base.id) && !isHere(base.childId)),
     jpeg,
     setJpeg,
     hasErrors: Boolean(checked) && [...checked.values()].some(({ errors }) => Object.keys(errors).length),
