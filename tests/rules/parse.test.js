@@ -6,8 +6,8 @@ import { duplicateOf } from '../../src/rules/scan/duplicates.js';
 import { parseReport } from '../../src/rules/scan/parse.js';
 import { readReports, scoreReports } from '../support/reportScore.js';
 
-// Both sets are model-written and model-labelled.
-const SETS = ['daycare-reports.jsonl', 'daycare-reports-2.jsonl'];
+// Every set is model-written and model-labelled.
+const SETS = ['daycare-reports.jsonl', 'daycare-reports-2.jsonl', 'daycare-reports-3.jsonl'];
 const reportsOf = (name) => readReports(new URL(`../cases/${name}`, import.meta.url));
 
 const timeZone = 'Europe/Madrid';

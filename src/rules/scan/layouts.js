@@ -1,9 +1,17 @@
-// Rewrites the layouts that do not read from left to right as one plain line per event.
+// Rewrites chat messages, comma-separated rows, tick boxes and emoji as plain lines.
 import { readTimes } from './times.js';
+import { headingType } from './topics.js';
 
-const CHAT_STAMP = /^\[?[\d/.-]{6,10},? (\d\d?:\d\d)(?::\d\d)?(\s?[ap]m)?(?:\]| -) [^:]{1,30}:(.*)/i;
-const UNTICKED = /(?:[☐□○◯]|\[ ?\]|\( \)) ?[a-z]+/gi;
-const TICK = /[☑☒✓✔✅■●]|\[[x✓]\]|\(x\)/gi;
+const CHAT_STAMP =
+  /^(?:\[?[\d/.-]{6,10},? |\[)(\d\d?:\d\d)(?::\d\d)?(\s?[ap]m)?(?:(?:, [\d/.-]{6,10})?\]| -) ([^:]{1,30}):(.*)/i;
+const EMPTY_BOX = String.raw`(?:[☐□○◯]|\[ ?\]|\( ?\))`;
+const OPTION = String.raw`\b(?:bowel |breast )?[a-z]+`;
+const TICK = /[☑☒✓✔✅■●]|\[[x✓]\]|\([x✓]\)/gi;
+const ENDS_IN_BOX = new RegExp(`(?:${EMPTY_BOX}|${TICK.source})\\s*$`, 'i');
+const UNTICKED = {
+  boxFirst: new RegExp(`${EMPTY_BOX} ?${OPTION}`, 'gi'),
+  boxLast: new RegExp(`${OPTION}:? ?${EMPTY_BOX}`, 'gi'),
+};
 const COMMA_ROW = /^[^,]*(?:,(?! )[^,]*){3}/;
 const LEADING_EMOJI = [
   [/^\s*🍼/, 'Bottle: '],
@@ -15,9 +23,13 @@ const LEADING_EMOJI = [
 
 /** A chat message happened when it was sent, unless it names a time of its own. */
 const fromChat = (line) =>
-  line.replace(CHAT_STAMP, (_, sent, half = '', message) =>
-    readTimes(message).spans.length > 0 ? message : `${sent}${half} ${message}`,
-  );
+  line.replace(CHAT_STAMP, (all, sent, half = '', sender, message) => {
+    if (headingType(sender)) return all;
+    return readTimes(message).spans.length > 0 ? message : `${sent}${half} ${message}`;
+  });
+
+const tickedOnly = (line) =>
+  line.replace(UNTICKED[ENDS_IN_BOX.test(line) ? 'boxLast' : 'boxFirst'], ' ').replace(TICK, ' | ');
 
 const fromCommaRow = (line) =>
   COMMA_ROW.test(line)
@@ -29,28 +41,5 @@ const fromCommaRow = (line) =>
 export const plainLine = (line) =>
   LEADING_EMOJI.reduce(
     (text, [emoji, label]) => text.replace(emoji, label),
-    fromCommaRow(fromChat(line)).replace(UNTICKED, ' ').replace(TICK, ' | '),
+    tickedOnly(fromCommaRow(fromChat(line))),
   );
-
-const cellsOf = (line) => line.trim().split(/\t+| {2,}| ?\| ?/);
-const isTime = (cell) => /^\d\d?[:.]\d\d ?([ap]m)?$/i.test(cell);
-
-/** A chart with one column per event: "Nappy time  9:00  11:00" over "Result  Wet  Soiled". */
-export const unfoldCharts = (lines) => {
-  const unfolded = [];
-  let columns = [];
-  for (const line of lines) {
-    const [label, ...cells] = cellsOf(line);
-    const isTimeRow = cells.length > 1 && cells.every(isTime) && /\b(time|start)s?\W*$/i.test(label);
-    if (isTimeRow) {
-      columns = cells.map((cell) => [`${label}: ${cell}`]);
-      unfolded.push(...columns);
-    } else if (columns.length > 0 && cells.length === columns.length && !/\d/.test(label)) {
-      cells.forEach((cell, i) => columns[i].push(`${label} ${cell}`));
-    } else {
-      if (line.trim()) columns = [];
-      unfolded.push([line]);
-    }
-  }
-  return unfolded.map((cells) => cells.join(' | '));
-};

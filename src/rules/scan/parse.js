@@ -6,17 +6,20 @@ import { minutesIn, minutesOfSpan } from './times.js';
 import { dataOf } from './values.js';
 
 const MINUTES_A_DAY = 24 * 60;
-const WAKES = /\b(woke|awake|wake|up|end(ed)?)\b/i;
+const WAKES = /\b(woken?|awoke|awake|wake|up|end(ed)?|finish(ed)?|stop(ped)?)\b/i;
 const FALLS_ASLEEP = /\b(asleep|down|start(ed)?|slept|napped)\b/i;
 
 /** Gives an event its `start` and `end`, in minutes after midnight. */
 const timed = (event) => {
   const { type, spans, text } = event;
-  const [first, second] = spans;
+  const wakesFirst = WAKES.test(text) && !FALLS_ASLEEP.test(text.split(WAKES)[0]);
+  // "Woke at 2:10 (asleep from 12:40)" names its end first.
+  const isBackwards = type === 'sleep' && wakesFirst && spans.length === 2 && FALLS_ASLEEP.test(text);
+  const [first, second] = isBackwards ? [...spans].reverse() : spans;
   const range = spans.find(({ end }) => end) ?? { start: first.start, end: second?.start };
   const [start, end] = minutesOfSpan(type === 'sleep' || first.end ? range : first);
   if (type !== 'sleep') return { ...event, start };
-  const isWaking = end === null && WAKES.test(text) && !FALLS_ASLEEP.test(text.split(WAKES)[0]);
+  const isWaking = end === null && (wakesFirst || first.isUntil);
   return { ...event, start, end: end > start ? end : null, isWaking, length: minutesIn(text) };
 };
 
@@ -24,6 +27,9 @@ const timed = (event) => {
 const withWakings = (events) => {
   let asleep;
   for (const event of events.filter(({ type }) => type === 'sleep').sort((a, b) => a.start - b.start)) {
+    // "Slept for 1 hr 20 min" is logged on waking, when it matches the nap that was started.
+    if (asleep && event.length && !event.end)
+      event.isWaking ||= Math.abs(event.start - event.length - asleep.start) <= 1;
     if (event.isWaking && asleep && event.start > asleep.start) asleep.end = event.start;
     asleep = event.isWaking || event.end ? null : event;
   }

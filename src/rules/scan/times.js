@@ -24,16 +24,22 @@ const readClock = (text) => {
   return hour < 24 ? { hour: Number(hour), minute: Number(minute), half, is24Hour } : null;
 };
 
-/** `{ spans, rest }`: each `{ start, end }` that the line names, and the line's words without them. */
+/** `{ spans, rest }`: each `{ start, end, isUntil, from, to }` that the line names, and its other words. */
 export const readTimes = (line) => {
   const spans = [];
-  const rest = line.replace(SPAN, (all, before, word = '', led, plain, until) => {
+  const rest = line.replace(SPAN, (all, before, word = '', led, plain, until, at) => {
     const start = readClock(led ?? plain);
     const isCount = /^(nap|slept|about)/i.test(word) && /^\d+$/.test(led) && !until;
     if (!start || isCount || (word && /[a-z]/i.test(before))) return all;
     // "9:10 - 4 - Formula" is a time and an amount, where "napped 1:15-3" is a range.
-    const isRange = until && !(/^\d+$/.test(until) && / - /.test(all));
-    spans.push({ start, end: isRange ? readClock(until) : null });
+    const isRange = until && !(/^\d\d?$/.test(until) && / - /.test(all));
+    spans.push({
+      start,
+      end: isRange ? readClock(until) : null,
+      isUntil: /^(until|til)/i.test(word),
+      from: at + before.length,
+      to: at + all.length,
+    });
     return `${before}${/^(nap|slept)/i.test(word) ? word : ''} | ${until && !isRange ? until : ''}`;
   });
   return { spans, rest };

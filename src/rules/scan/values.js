@@ -7,13 +7,13 @@ import { withoutLabel } from './topics.js';
 import { NUMBER, amountDrunk, numberOf } from './volumes.js';
 
 const DOSE = new RegExp(String.raw`${NUMBER} ?(?:mls?|mg|mcg|tsp|drops?|puffs?|tablets?)\b`, 'i');
-const PORTION = String.raw`(?:all|most|some|half|none|refused|well|a little|a few bites|[\d./]+ ?(?:%|cups?|tbsp|tsp|oz|g|servings?))`;
+const PORTION = String.raw`(?:all|most|some|half|none|refused|well|a (?:little|bit)|a few bites|[1-3]/[2-4]|[\d./]+ ?(?:%|cups?|tbsp|tsp|oz|g|servings?))`;
 const PORTION_FIRST = new RegExp(
-  String.raw`^(${PORTION})(?: of)?(?: (?:the|her|his|their|an?))? (?=[a-z])`,
+  String.raw`^(${PORTION})(?: of)?(?: (?:the|her|his|their|an?))? (?:[-|:] )?(?=[a-z])`,
   'i',
 );
 const PORTION_LAST = new RegExp(
-  String.raw`[-|(,:] ?(?:(?:ate|amount:?) )?(${PORTION})(?: of it| eaten)? ?(?:[-|),.].*)?$`,
+  String.raw`(?:[-|(,:] ?(?:(?:(?:i|s?he|but) )*ate:? (?:it )?|(?:amount(?: eaten)?|quantity):? )?| (?=(?:all|most|some|half|none)\W*$))(${PORTION})(?: of it| eaten)? ?(?:[-|),.].*)?$`,
   'i',
 );
 
@@ -26,8 +26,8 @@ const ownWords = (text) =>
 const dropInitials = (word) => (/^ (up|on|in|it|go|ml|mg|oz|me|to)$/i.test(word) ? word : '');
 
 const bottle = (text, columns) => {
-  const [formula, breastmilk] = [/formula/i, /breast ?milk|\b(ebm|expressed)\b/i].map((milk) =>
-    milk.test(text),
+  const [formula, breastmilk] = [/formula/i, /breast|\b([em]?bm|expressed|pumped|m[ou]m'?s milk)\b/i].map(
+    (milk) => milk.test(text),
   );
   if (/\b(water|juice)\b/i.test(text) && !formula && !breastmilk) return null;
   const contents =
@@ -45,6 +45,10 @@ const nursing = (text) => {
 
 const food = (text) => {
   const told = trimmed(withoutLabel(text))
+    .replace(/^for \w+(?: tea)?\W*|^a snack of /i, '')
+    .replace(/^ate (?=\w+ \|)/i, '')
+    .replace(/\b(the lot|everything)\b/i, 'all')
+    .replace(/\ball\W+most\W+some(\W+none)?/i, '')
     .replace(/ and (?:\w+ )?ate (?:it )?/i, ' - ')
     .replace(/^.*?\b(?:ate|had|was|served)\b:? (?!(?:all|most|some|half|none)\W*$)/i, (lead) =>
       /[-|(,]/.test(lead) ? lead : '',
@@ -53,7 +57,7 @@ const food = (text) => {
   const dish = told
     .slice(first?.[0].length ?? 0, last?.index)
     .replace(/ for (breakfast|lunch|dinner|tea|(a )?snack)\b.*/i, '');
-  return { name: ownWords(dish), amount: (last ?? first)?.[1] };
+  return { name: ownWords(dish), amount: (first ?? last)?.[1] };
 };
 
 const diaper = (text) => {
@@ -61,19 +65,23 @@ const diaper = (text) => {
   const dirty = /\b(dirty|bm|bowel|soiled|poo\w*|stool|s)\b/i.test(
     text.replace(/'s\b|\bno (bm|poo\w*)/gi, ''),
   );
+  // A paper form's choices, of which one was circled.
+  if (wet && dirty && /\b(dry|d)\b/i.test(text)) return {};
   if ((wet && dirty) || /\b(both|mixed)\b/i.test(text)) return { kind: 'both' };
   if (wet || dirty) return { kind: wet ? 'wet' : 'dirty' };
   return /\b(dry|d|clean)\b/i.test(text) ? null : {};
 };
 
 const OUTCOMES = {
-  accident: /accident|\bwet (her|his|their)\b/i,
-  attempt: /\b(nothing|no (luck|result|success)|unsuccessful|didn't)/i,
+  accident: /accident|\bwet (her|his|their|(under)?pants)\b/i,
+  attempt: /\b(nothing|no (luck|result|success)|unsuccessful|didn't|did not)/i,
   success: /\b(success\w*|pee\w*|poo\w*|wee\w*|went|used|bm|did)\b/i,
 };
-const potty = (text) => ({
-  outcome: firstKey(OUTCOMES, text) ?? (/\b(tried|try|attempt\w*|sat)\b/i.test(text) ? 'attempt' : undefined),
-});
+const potty = (text) => {
+  const happened = text.replace(/\bno (accidents?|pee|wee|poop?|bm)\b/gi, '');
+  const wasTried = /\b(tried|try|attempt\w*|sat)\b/i.test(text);
+  return { outcome: firstKey(OUTCOMES, happened) ?? (wasTried ? 'attempt' : undefined) };
+};
 
 const mood = (text) => {
   const score = /\b(\d)(?: ?(?:\/|out of|of) ?5\b|\W*$)/i.exec(text)?.[1];
@@ -83,10 +91,12 @@ const mood = (text) => {
   return score ? { value: Number(score) } : { value: named?.value, note: named ? undefined : ownWords(text) };
 };
 
+const TEMPERATURE = /\b(\d{2,3}(?:[.,]\d\d?)?)(?![.,]?\d| ?(?:min|ml|month)) ?(?:°|deg\w*)? ?([cf]\b)?/i;
+
 const healthObs = (text) => {
-  const [, degrees, scale] = /\b(\d{2,3}(?:[.,]\d)?) ?(?:°|deg\w*)? ?([cf]\b)?/i.exec(text) ?? [];
+  const [, degrees, scale] = TEMPERATURE.exec(text) ?? [];
   if (!degrees || !(scale || /temp|fever|°/i.test(text) || /[.,]/.test(degrees)))
-    return { text: ownWords(text) };
+    return { text: ownWords(text).replace(/^(?:i|we) (?:noticed|saw) /i, '') };
   // No living child's temperature reads the same on both scales.
   const isFahrenheit = scale ? /f/i.test(scale) : numberOf(degrees) > 60;
   return { temperatureC: toMetric('temperature', numberOf(degrees), isFahrenheit ? 'imperial' : 'metric') };
