@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { MILESTONES } from '../../src/data/milestones.js';
 import { instantOf } from '../../src/rules/days.js';
 import { STORY_MAX } from '../../src/rules/records.js';
 import { composeStory } from '../../src/rules/story/compose.js';
@@ -78,6 +79,14 @@ test('she and he are used only when the sex is set', () => {
   assert.match(composeStory(request(SAMPLE_DAYS.newborn)).text, /\bhe\b/);
 });
 
+test('with no sex set, the name does not open every sentence', () => {
+  const child = { ...MIA, sex: undefined };
+  const text = today(SAMPLE_DAYS['first twin'].entries, { child });
+  assert.ok(text.match(/Mia/g).length <= text.split('\n\n').length, text);
+  assert.match(text, /came a nap from 8:30/);
+  assert.match(text, /Sleep came at 7:15 and lasted until 5:40 the next morning\./);
+});
+
 test('wording varies from child to child', () => {
   const { entries } = SAMPLE_DAYS['toddler at daycare'];
   const texts = ['a', 'b', 'c', 'd', 'e'].map((id) =>
@@ -137,6 +146,33 @@ test('a milestone from the checklist has no time', () => {
   ]);
   assert.match(text, /“Waves goodbye\.”.*“To Grandma\.”/);
   assert.doesNotMatch(text, /\d/);
+});
+
+const ticked = ({ templateKey, skill }, more) =>
+  entry('12:00', 'milestone', { name: skill, templateKey, dateOnly: true, ...more });
+
+test('every ticked skill is quoted, alone or beside another', () => {
+  MILESTONES.forEach((template, i) => {
+    const days = [[template], [template, MILESTONES.at(i - 1)]].map((day) => day.map((one) => ticked(one)));
+    for (const entries of [...days, [ticked(template, { dateOnly: false })]]) {
+      const { text, leftOut } = story(entries);
+      assert.ok(text.includes(`“${template.skill}`), `${template.skill}: ${text}`);
+      assert.deepEqual([leftOut, findConclusions(text)], [0, []]);
+    }
+  });
+});
+
+test('text typed on a ticked skill is checked like any other', () => {
+  const template = MILESTONES.find(({ skill }) => skill === 'Makes noises that are not cries');
+  for (const typed of [
+    { name: 'Probably reflux' },
+    { note: 'Probably reflux' },
+    { templateKey: undefined },
+  ]) {
+    const { text, leftOut } = story([ticked(template, typed)]);
+    assert.doesNotMatch(text, /reflux/);
+    assert.equal(leftOut, 1);
+  }
 });
 
 test('a long note is cut at the end of a sentence', () => {

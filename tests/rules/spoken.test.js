@@ -8,6 +8,7 @@ import { SAMPLE_DAYS, request } from '../support/sampleDays.js';
 const SPOKEN = {
   'She had 120 ml at 6:20.': 'She had 120 milliliters at six twenty.',
   'She had a 120 ml bottle.': 'She had a 120 milliliter bottle.',
+  'Another 4 oz bottle, then another 2 oz.': 'Another 4 ounce bottle, then another 2 ounces.',
   'From 9:05 am to 12:00 PM.': 'From nine oh five AM to twelve PM.',
   'At 3:00, then at 4pm.': 'At three o’clock, then at four PM.',
   'At 19:45, 00:14 and 02:30.': 'At seven forty-five PM, twelve fourteen AM and two thirty AM.',

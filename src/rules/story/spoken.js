@@ -46,12 +46,19 @@ const timeWords = (_, hourText, minuteText, halfAfterMinutes, halfAfterHour) => 
   return phrase(numberWords(hour % 12 || 12), past, half && `${half.toUpperCase()}M`);
 };
 
-// After "a" a measure describes the next word, and stays singular: "a 120 milliliter bottle".
+// A measure that describes the next word stays singular: "a 120 milliliter bottle", "her 4 ounce feed".
+const isSingular = (article, number, after) =>
+  article || /^[1¼½¾]$/.test(number) || /^ (bottle|feed|dose|cup|jar)s?\b/i.test(after);
+
 const withUnitWords = (text) =>
   UNITS.reduce(
     (said, [pattern, unit, scale]) =>
-      said.replace(pattern, (_, article = '', number) =>
-        phrase(article + number, article || /^[1¼½¾]$/.test(number) ? unit : `${unit}s`, scale),
+      said.replace(pattern, (all, article = '', number, at) =>
+        phrase(
+          article + number,
+          isSingular(article, number, said.slice(at + all.length)) ? unit : `${unit}s`,
+          scale,
+        ),
       ),
     text,
   );

@@ -44,13 +44,7 @@ const milk = (entries, voice) =>
 
 const diaper = (entries, voice) => {
   if (entries.length === 1) {
-    return phrase(
-      voice.who(),
-      'had a',
-      DIAPERS[entries[0].data.kind],
-      'diaper changed',
-      when(entries, voice),
-    );
+    return phrase(voice.who(), 'had a', DIAPERS[entries[0].data.kind], 'diaper', when(entries, voice));
   }
   const lead = voice.pick('along the way', 'through the day', 'all told,');
   return `${lead} there were ${several(entries.length, 'diaper change')}${daycareShare(entries)}`;
@@ -74,9 +68,10 @@ const pumping = (entries, voice) => {
 };
 
 const milkStorage = (entries, voice) => {
-  const amounts = groupsOf(entries, ({ data }) => data.location).map((group) =>
-    phrase(milk(group, voice), PLACES[group[0].data.location]),
-  );
+  const amounts = groupsOf(entries, ({ data }) => data.location).map((group, i) => {
+    const amount = milk(group, voice);
+    return phrase(i > 0 ? amount.replace(' of milk', '') : amount, PLACES[group[0].data.location]);
+  });
   return `the family stored ${listed(amounts)}`;
 };
 

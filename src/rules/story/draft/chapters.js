@@ -10,16 +10,23 @@ const LATEST_START_OF_DAY = 9;
 const PARTS = [
   { until: 5, noun: 'the small hours', leads: ['in the small hours', 'in the early hours'] },
   { until: 12, noun: 'the morning', leads: ['in the morning', 'that morning'] },
-  {
-    until: 17,
-    noun: 'the afternoon',
-    leads: ['in the afternoon', 'that afternoon'],
-  },
-  { until: 24, noun: 'the evening', leads: ['in the evening', 'when evening came,', 'that evening'] },
+  { until: 17, noun: 'the afternoon', leads: ['in the afternoon', 'that afternoon'] },
+  { until: 24, noun: 'the evening', leads: ['in the evening', 'that evening'] },
 ];
 const MORNING = PARTS[1];
 const DAYCARE = { noun: 'daycare', leads: ['at daycare'] };
 const UNNAMED = { activity: 'an activity', routine: 'a routine' };
+
+// The same doings as things, so that a child with no pronoun is not named in every sentence.
+const AS_THINGS = [
+  [/^had (?!a mood)/, ''],
+  [/^napped /, 'a nap '],
+  [/^slept from /, 'a sleep from '],
+  [/^slept for (.*) in /, '$1 of sleep in '],
+  [/^nursed twice$/, 'two nursing sessions'],
+  [/^nursed (.*) times$/, '$1 nursing sessions'],
+  [/^nursed (?:again )?for (.*) at /, '$1 of nursing at '],
+];
 
 const partOf = ({ source, startAt }, voice) =>
   source === 'daycare' ? DAYCARE : PARTS.find(({ until }) => voice.hour(startAt) < until);
@@ -50,6 +57,22 @@ const together = (doings) => {
 const withAlso = (doings) =>
   doings.startsWith('was ') ? doings.replace('was', 'was also') : `also ${doings}`;
 
+const asThings = (doings) => {
+  const forms = doings.map((doing) => AS_THINGS.find(([verb]) => verb.test(doing)));
+  return forms.every(Boolean) && joined(doings.map((doing, i) => doing.replace(...forms[i])));
+};
+
+const firstSentence = (doings, part, lead, voice) => {
+  const things = voice.wouldRepeatName() && asThings(doings);
+  if (!things) return sentence(lead, voice.who(), together(doings));
+  return sentence(part === DAYCARE ? 'time at daycare included' : `${lead} came`, things);
+};
+
+const bedtimeSentence = (bedtime, lead, voice) =>
+  voice.wouldRepeatName()
+    ? sentence(lead, bedtime.replace(/^\w+ \w+/, 'sleep came').replace('slept', 'lasted'))
+    : sentence(lead, voice.who(), bedtime);
+
 const thingsOf = (entries) => {
   const pastimes = entries.filter(
     ({ type, data }) => type in UNNAMED && !(isLabel(data.name) && isDeed(data.name)),
@@ -59,11 +82,12 @@ const thingsOf = (entries) => {
 };
 
 const thingsSentence = (things, part, lead, voice) => {
-  // "Time for tummy time" would trip the tongue.
-  if (/time\b/.test(things.replace('bedtime ', '')) || !voice.isNew(lead ? 'time for' : 'also time for')) {
-    return sentence(part.noun, !lead && 'also', 'brought', things);
-  }
-  return sentence(lead, 'there was', !lead && 'also', 'time for', things);
+  // "Time for tummy time" and "brought the park" would trip the tongue.
+  const isTime = /time\b/.test(things.replace('bedtime ', ''));
+  const isRepeat = !voice.isNew(lead ? 'time for' : 'time for too') && !things.startsWith('the ');
+  return isTime || isRepeat
+    ? sentence(part.noun, 'brought', things, !lead && 'too')
+    : sentence(lead, 'there was time for', things, !lead && 'too');
 };
 
 const chapter = (entries, hasOpened, voice) => {
@@ -71,11 +95,16 @@ const chapter = (entries, hasOpened, voice) => {
   const told = [];
   const lead = () => {
     if (told.length > 0) return '';
-    return hasOpened && part === MORNING ? 'later that morning' : voice.pick(...part.leads);
+    if (hasOpened && part === MORNING) return 'later that morning';
+    const picked = voice.pick(...part.leads);
+    // "That afternoon" needs something before it to refer to, and once in a story is enough.
+    const fits = !picked.startsWith('that') || (voice.hasNamedChild() && voice.isNew('that'));
+    return fits ? picked : part.leads[0];
   };
   const waking = entries.filter((entry) => !isOpenEnded(entry, voice));
   inBreaths(doingsOf(waking, voice)).forEach((doings, i) => {
-    told.push(sentence(lead(), voice.who(), i === 1 ? withAlso(together(doings)) : together(doings)));
+    if (i === 0) told.push(firstSentence(doings, part, lead(), voice));
+    else told.push(sentence(voice.who(), i === 1 ? withAlso(together(doings)) : together(doings)));
   });
   const things = thingsOf(entries);
   if (things) told.push(thingsSentence(things, part, lead(), voice));
@@ -84,7 +113,7 @@ const chapter = (entries, hasOpened, voice) => {
     entries.filter((entry) => isOpenEnded(entry, voice)),
     voice,
   );
-  return phrase(...told, bedtime && sentence(lead(), voice.who(), bedtime));
+  return phrase(...told, bedtime && bedtimeSentence(bedtime, lead(), voice));
 };
 
 /** A day that starts with an early feed at home opens with that feed. */

@@ -39,7 +39,7 @@ const bottle = (entries, voice) => {
   const verb = entries.every(({ data }) => data.amountMl === 0) ? 'was offered' : 'had';
   if (entries.length > 1) {
     const bottles = phrase(verb, several(entries.length, 'bottle'), milk);
-    return volume ? `${bottles}, ${volume} ${voice.pick('in all', 'altogether')}` : bottles;
+    return volume ? `${bottles}, ${volume} ${voice.pick('altogether', 'between them')}` : bottles;
   }
   const one = phrase(volume, 'bottle');
   return phrase(verb, voice.isNew(one) ? withArticle(one) : `another ${one}`, milk, at(first, voice));

@@ -1,4 +1,5 @@
 // The part a family keeps the story for: milestones, photos and their own words.
+import { templateOf } from '../../milestones.js';
 import { ofType } from '../../totals.js';
 import { TRACKER } from '../../trackers.js';
 import { asThing, isDeed, isLabel } from './labels.js';
@@ -21,6 +22,12 @@ const introduced = (lead, text) => sentence(text ? `${lead}: ${quoted(text)}` : 
 
 const onlyMilestone = (entry, voice) => {
   const time = when(entry, voice);
+  // In one sentence with "milestone", a skill that speaks of help or the body reads as a rating.
+  if (templateOf(entry) && entry.data.name)
+    return phrase(
+      sentence(voice.who(), 'reached a milestone', time),
+      sentence('it was', quoted(entry.data.name)),
+    );
   const isBigMoment = time && voice.pick('moment', 'milestone') === 'moment';
   const lead = isBigMoment ? `${voice.whose()} big moment came` : `${voice.who()} reached a milestone`;
   return introduced(phrase(lead, time), entry.data.name);
@@ -54,7 +61,7 @@ const photos = (entries, voice) => {
     sentence(`there are ${inWords(entries.length)} photos to remember the day by`),
     ...captions
       .slice(0, MOST_CAPTIONS)
-      .map((caption, i) => introduced(['one says', 'another says'][i] ?? 'and another', caption)),
+      .map((caption, i) => introduced(['one is captioned', 'another'][i] ?? 'and another', caption)),
   );
 };
 
@@ -100,7 +107,9 @@ const notes = (day, voice) => {
   if (told.length > 0) return phrase(...told, hasMore && 'There is more in the Timeline.');
   // A note that cannot be quoted is mentioned only when the story would otherwise be blank.
   const { length } = ofType(day, 'note');
-  return length === day.length ? sentence(`the Timeline holds ${several(length, 'note')} from the day`) : '';
+  return length === day.length
+    ? sentence(`the Timeline holds ${several(length, 'note')} from ${voice.whose()} day`)
+    : '';
 };
 
 export const KEEPSAKES = { milestone: milestones, photo: photos };

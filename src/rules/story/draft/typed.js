@@ -1,4 +1,5 @@
 // Typed text is removed from an entry before any wording sees it, unless it is known to be harmless.
+import { templateOf } from '../../milestones.js';
 import { TRACKER } from '../../trackers.js';
 import { isPlainDose, isPlainMedicine, isQuotable } from '../quotable.js';
 import { splitSentences } from '../sentences.js';
@@ -32,10 +33,13 @@ export const withoutText = (entry, isUnwanted) => {
   return { ...entry, data, leftOut };
 };
 
+/** The checklist's wording is the app's own. Anything typed over it is checked like other text. */
+const isTickedSkill = (entry, text) => text === templateOf(entry)?.skill;
+
 export const withSafeText = (entry) => {
   const checks = HEALTH_FIELDS[entry.type];
   return withoutText({ ...entry, leftOut: false }, (text, key) =>
-    checks ? !checks[key]?.(text) : !isQuotable(text),
+    checks ? !checks[key]?.(text) : !isTickedSkill(entry, text) && !isQuotable(text),
   );
 };
 

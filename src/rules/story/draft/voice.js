@@ -32,6 +32,8 @@ export const createVoice = ({ child, date, timeZone, units = 'metric', hour12 = 
     startParagraph: () => {
       namedInParagraph = false;
     },
+    /** Whether `who` would have to say the name again, for want of a pronoun. */
+    wouldRepeatName: () => namedInParagraph && !subject,
     hasNamedChild: () => namedInStory,
     /** True only the first time that the story asks about these words. */
     isNew: (words) => !said.has(words) && Boolean(said.add(words)),
