@@ -48,8 +48,7 @@ const timeErrors = ({ type, startAt, endAt, data }, before, now) => {
   }
   if (tooLate(startAt, before?.startAt)) errors.startAt = future;
   if (endAt && tooLate(endAt, before?.endAt)) errors.endAt = future;
-  if (toMs(data.nextDueAt ?? NaN) <= toMs(startAt))
-    errors.nextDueAt = 'The next dose must come after this one.';
+  if (toMs(data.nextDueAt ?? NaN) <= toMs(startAt)) errors.nextDueAt = 'Choose a time later than this dose.';
   return errors;
 };
 

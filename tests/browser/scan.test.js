@@ -222,7 +222,7 @@ test('the readers are fetched on first use only, and then work offline', async (
 
   await page.context().setOffline(true);
   await chooseFile(page, 'Document', files[0]);
-  await sees(page, 'the first scan needs a connection');
+  await sees(page, 'go online for the first scan');
   for (const offline of [false, true]) {
     await page.context().setOffline(offline);
     for (const file of files) {

@@ -12,7 +12,7 @@ import { unsentWarning } from '../family/words.js';
 
 const ONLY_COPY = 'There is no other copy, unless you have made an export. This cannot be undone.';
 const SHARED_COPY = 'The family server and the other members keep their copies.';
-const WAY_BACK = 'To come back, you will need your recovery code.';
+const WAY_BACK = 'To come back, use your recovery code.';
 
 export const DeleteAllButton = () => {
   const names = useFamily().everyChild.map(({ name }) => name);

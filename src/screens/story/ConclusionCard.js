@@ -5,8 +5,8 @@ import { Label } from '../../components/Label';
 
 const REASONS = {
   diagnosis: 'This seems to name or rule out a condition.',
-  cause: 'This seems to give a medical cause.',
-  judgement: 'This seems to rate health, growth or development.',
+  cause: 'This reads like a medical explanation.',
+  judgement: 'This reads like a rating of health, growth or development.',
   advice: 'This seems to give advice about care.',
   prognosis: 'This seems to predict how things will go.',
 };

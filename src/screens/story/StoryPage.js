@@ -50,7 +50,7 @@ const StoryCard = ({ story }) => {
       )}
       {leftOut > 0 && status !== 'approved' && (
         <Hint>
-          {`${counted(leftOut, 'note')} that may touch on health ${leftOut === 1 ? 'was left out. It is' : 'were left out. They are'} still in the Timeline.`}
+          {`${counted(leftOut, 'note')} ${leftOut === 1 ? 'was' : 'were'} left out in case of health details. ${leftOut === 1 ? 'It is' : 'They are'} still in the Timeline.`}
         </Hint>
       )}
     </Card>

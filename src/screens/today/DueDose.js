@@ -22,7 +22,7 @@ export const DueDose = ({ dose }) => {
 
   const give = () => navigation.navigate('Entry', { type: 'medication', preset: { data: { name } } });
   const stop = async () => {
-    if (isDoubleTap('stop medicine')) return;
+    if (isDoubleTap('stopDose')) return;
     const { undo } = await writeUndoably(store, (view) => amendData(view, dose.id, { nextDueAt: null }));
     tell(`${child.name}: ${name} is no longer due`, [undoAction(undo)]);
   };

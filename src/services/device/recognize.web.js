@@ -9,7 +9,7 @@ const FOLDER = '/readers';
 const MOST_PIXELS_READ = 6_000_000;
 
 const notLoaded = () =>
-  new Refusal('The text reader could not be loaded. In a browser, the first scan needs a connection.');
+  new Refusal('The text reader could not be loaded. In a browser, go online for the first scan.');
 
 const load = async (name) => {
   const url = `${FOLDER}/${name}`;
