@@ -29,19 +29,28 @@ export const pickPicture = (source) =>
     }
   });
 
-/** The picture as a small JPEG. Drawing it anew drops its location and all other metadata. */
+/** The picture as a small, upright JPEG. Drawing it anew drops its location and all other metadata. */
 export const shrinkPicture = async (uri) => {
-  let image = await ImageManipulator.manipulate(uri)
-    .renderAsync()
-    .catch(() => Promise.reject(new Refusal('That file is not a picture that can be opened.')));
-  if (Math.max(image.width, image.height) > LONGEST_SIDE) {
-    const size = image.width > image.height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE };
-    image = await ImageManipulator.manipulate(uri).resize(size).renderAsync();
-  }
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  const context = ImageManipulator.manipulate(uri);
+  const held = [context];
+  const render = async () => {
+    held.push(await context.renderAsync());
+    return held.at(-1);
+  };
+  let saved;
   try {
+    let image = await render().catch(() =>
+      Promise.reject(new Refusal('That file is not a picture that can be opened.')),
+    );
+    if (Math.max(image.width, image.height) > LONGEST_SIDE) {
+      context.resize(image.width > image.height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
+      image = await render();
+    }
+    saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
     return await readBytes(saved.uri);
   } finally {
-    discardFile(saved.uri);
+    if (saved) discardFile(saved.uri);
+    // A camera's bitmap takes 50 MB or more, which would otherwise wait for the garbage collector.
+    held.forEach((one) => one.release());
   }
 };
