@@ -48,6 +48,8 @@ export const readAloud = (sentences) => {
       sentences.forEach((sentence, i) =>
         Speech.speak(sentence, {
           ...options,
+          // The app's own audio session would be muted by an iPhone's silent switch.
+          useApplicationAudioSession: false,
           onStart: () => clearTimeout(silence),
           onDone: () => i === sentences.length - 1 && end(),
           onError: fail,
