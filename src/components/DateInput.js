@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useFamily } from '../context/FamilyContext';
-import { localDate, toIso } from '../rules/days.js';
+import { instantOf, localDate, toIso } from '../rules/days.js';
 import { dateText, momentText } from '../rules/wording.js';
 import { Button, RoundButton } from './Button';
 import { Row } from './Card';
@@ -16,10 +16,12 @@ export const DateInput = ({ label, value, onChange, withTime, optional, error })
   const { prefs, today } = useFamily();
   const fieldStyles = useFieldStyles();
   const [spun, setSpun] = useState(null);
-  const choose = (date) => onChange(withTime ? toIso(date) : localDate(date));
+  const choose = (date) => onChange(withTime ? toIso(date) : localDate(date, prefs.timeZone));
 
   const open = () => {
-    const start = value ? new Date(withTime ? value : `${value}T12:00:00`) : new Date();
+    const start = value
+      ? new Date(withTime ? value : instantOf(`${value}T12:00`, prefs.timeZone))
+      : new Date();
     if (Platform.OS === 'ios') return setSpun(start);
     // Android has one dialog for the date and another for the time.
     const ask = (mode, from, then) =>
