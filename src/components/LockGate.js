@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { AppState, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { AppState, BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useFamily } from '../context/FamilyContext';
 import { hideInSwitcher, proveOwner } from '../services/device/lock';
 import { isOnErrand } from '../services/device/stepOut.js';
@@ -49,9 +49,20 @@ export const LockGate = ({ children }) => {
   }, [enabled, unlock]);
 
   const covered = enabled && locked;
+  // Android's Back would otherwise close the screens under the cover.
+  useEffect(() => {
+    if (!covered || Platform.OS !== 'android') return undefined;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => back.remove();
+  }, [covered]);
+
   return (
     <>
-      <View aria-hidden={covered} style={[styles.app, covered && styles.covered]}>
+      {/* Never flattened, or locking would move every native screen to a new parent. */}
+      <View collapsable={false} aria-hidden={covered} style={[styles.app, covered && styles.covered]}>
         {children}
       </View>
       {covered && (
