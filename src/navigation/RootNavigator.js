@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { memo } from 'react';
-import { useColorScheme } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useFamily } from '../context/FamilyContext';
 import { useIsShared } from '../context/useSharing.js';
@@ -19,7 +19,13 @@ import { CHILD_ROUTES, FAMILY_ROUTES, SETUP_ROUTES } from './routes.js';
 enableScreens();
 
 const Stack = createStackNavigator();
-const OPTIONS = { headerShown: false, animation: 'none', gestureEnabled: true, cardStyle: { flex: 1 } };
+const OPTIONS = {
+  headerShown: false,
+  animation: 'none',
+  // Android has its own Back, and before version 9 the stack's gesture is a pull down from the top.
+  gestureEnabled: Platform.OS === 'ios',
+  cardStyle: { flex: 1 },
+};
 
 const screensOf = (routes) =>
   Object.entries(routes).map(([name, load]) => <Stack.Screen key={name} name={name} getComponent={load} />);
