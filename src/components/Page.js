@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, useRef } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BAR_TEXT_SCALE, SIZE, SPACE } from '../constants/theme.js';
 import { dismissNotice } from '../context/notices.js';
@@ -9,6 +9,7 @@ import { RoundButton } from './Button';
 import { Fill, Row } from './Card';
 import { Label } from './Label';
 import { NoticeBar } from './NoticeBar';
+import { revealFocusedField } from './revealFocusedField.js';
 
 /**
  * The frame of every screen. `top` stays under the header and `footer` stays above the keyboard, while
@@ -18,6 +19,8 @@ import { NoticeBar } from './NoticeBar';
 export const Page = ({ title, tab, first, actions, top, footer, dock, list, scrollRef, children }) => {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const ownRef = useRef(null);
+  const scroll = scrollRef ?? ownRef;
   // A screen that opens puts away the last confirmation, whose Undo would be out of place on it.
   useLayoutEffect(() => {
     if (!tab) dismissNotice();
@@ -50,7 +53,8 @@ export const Page = ({ title, tab, first, actions, top, footer, dock, list, scro
             children
           ) : (
             <ScrollView
-              ref={scrollRef}
+              ref={scroll}
+              onLayout={Platform.OS === 'ios' ? () => revealFocusedField(scroll.current) : undefined}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={pageContent}
