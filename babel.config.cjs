@@ -1,5 +1,9 @@
-module.exports = (api) => {
-  api.cache(true);
-  // Paper's plugin imports single components, so that the rest of the library does not ship.
-  return { presets: ['babel-preset-expo'], plugins: ['react-native-paper/babel'] };
-};
+module.exports = (api) => ({
+  presets: ['babel-preset-expo'],
+  plugins: [
+    // Paper's plugin imports single components, so that the rest of the library does not ship.
+    'react-native-paper/babel',
+    // Jest runs CommonJS, which has no import().
+    ...(api.env('test') ? ['@babel/plugin-transform-dynamic-import'] : []),
+  ],
+});

@@ -18,6 +18,7 @@ export const resetDevice = () =>
     meanwhile: () => {},
 
     prompts: 0,
+    bitmaps: 0,
     hiddenInSwitcher: false,
     spoken: [],
     /** `{ uri, bytes, mimeType }` of each file, as the share sheet found it. */

@@ -142,23 +142,28 @@ jest.mock('expo-image-picker', () => {
 
 // A drawn picture's bytes only say how large it is.
 jest.mock('expo-image-manipulator', () => {
-  const context = ({ width, height }) => ({
-    resize: (size) => {
-      const scale = size.width ? size.width / width : size.height / height;
-      return context({ width: width * scale, height: height * scale });
-    },
-    release: () => {},
-    renderAsync: async () => ({
-      width,
-      height,
-      release: () => {},
-      saveAsync: async () => ({ uri: mockCached('ImageManipulator', 'jpg', `JFIF ${width}x${height}`) }),
-    }),
-  });
-  return {
-    SaveFormat: { JPEG: 'jpeg' },
-    ImageManipulator: { manipulate: (source) => context(source.width ? source : mockDevice.picture) },
+  const held = (object) => {
+    mockDevice.bitmaps += 1;
+    return { ...object, release: () => (mockDevice.bitmaps -= 1) };
   };
+  const manipulate = () => {
+    let { width, height } = mockDevice.picture;
+    return held({
+      resize: (size) => {
+        const scale = size.width ? size.width / width : size.height / height;
+        [width, height] = [width * scale, height * scale];
+      },
+      renderAsync: async () => {
+        const content = `JFIF ${width}x${height}`;
+        return held({
+          width,
+          height,
+          saveAsync: async () => ({ uri: mockCached('ImageManipulator', 'jpg', content) }),
+        });
+      },
+    });
+  };
+  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate } };
 });
 
 jest.mock('expo-document-picker', () => ({
