@@ -32,6 +32,15 @@ test.each(TRACKERS.map(({ type: tracker, label }) => [label, tracker]))(
   },
 );
 
+test('stored milk is listed', async () => {
+  await launchWithChild({ visibleTrackers: ['milkStorage'] });
+  await tap('Log stored milk');
+  await type('Amount', '90');
+  await tap('Save');
+  await tap('See milk');
+  expect(has(/^Used 90 ml/)).toBe(true);
+});
+
 test('Growth Leaf charts a measurement, with the corrected age and the disclaimer', async () => {
   await launchWithChild({ birthDate: '2027-01-12', dueDate: '2027-03-09' });
   await tap('Growth', 'tab');
@@ -51,7 +60,7 @@ test('the Development Hub keeps a goal', async () => {
   await tap('Add a goal');
   await type('Title', 'Sits alone');
   await tap('Save');
-  if (has(/^Sits alone/)) await tap(/^Sits alone/);
+  await tap(/^Sits alone/);
   expect([shows('Sits alone'), shows('Evidence')]).toEqual([true, true]);
 });
 
