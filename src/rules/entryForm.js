@@ -47,7 +47,7 @@ const timeErrors = ({ type, startAt, endAt, data }, before, now) => {
     errors.endAt = 'That sleep would last more than 24 hours. Check the dates.';
   }
   if (tooLate(startAt, before?.startAt)) errors.startAt = future;
-  if (endAt && tooLate(endAt, before?.endAt)) errors.endAt = future;
+  if (TRACKER[type].ends && endAt && tooLate(endAt, before?.endAt)) errors.endAt = future;
   if (toMs(data.nextDueAt ?? NaN) <= toMs(startAt)) errors.nextDueAt = 'Choose a time later than this dose.';
   return errors;
 };

@@ -25,6 +25,7 @@ export const withStorageDates = (entry, before, now) => {
   const thawing = before?.data.location === 'freezer' && data.location === 'fridge';
   if (thawing) data.thawedAt = toIso(now);
   const thawedLimit = data.thawedAt && toIso(toMs(data.thawedAt) + THAWED_DAYS * DAY);
+  if (thawing) data.expiresAt ??= before.data.expiresAt;
   if (!data.expiresAt) return { ...data, expiresAt: thawedLimit || usual };
   if (!before || data.expiresAt !== before.data.expiresAt) return data;
   if (thawing) return { ...data, expiresAt: data.expiresAt < thawedLimit ? data.expiresAt : thawedLimit };

@@ -198,11 +198,12 @@ test('missing photos and unreadable values are named, and the rest still restore
   const photoIds = [...phone.files.keys()];
   phone.files.clear();
   phone.storage.values.set(entryShelf(childId, '2027-05-01'), '[{"cut');
-  phone.storage.values.set(entryShelf(childId, '2027-05-02'), '[{"id":"odd"}]');
+  const odd = '{"id":"odd","type":"note","startAt":"2027-05-02T10:00:00Z","data":{}}';
+  phone.storage.values.set(entryShelf(childId, '2027-05-02'), `[${odd}]`);
   const zip = await exportOf(phone);
   const { missingPhotos, damaged } = await restore(fresh, zip);
   assert.deepEqual(missingPhotos, photoIds);
-  assert.deepEqual(damaged.map((name) => jsonIn(zip, name).raw).sort(), ['[{"cut', '{"id":"odd"}']);
+  assert.deepEqual(damaged.map((name) => jsonIn(zip, name).raw).sort(), ['[{"cut', odd]);
   assert.deepEqual(fresh.records('entry'), [entry]);
 });
 

@@ -19,12 +19,14 @@ export const entryTags = (entry) => {
 
 const TAGS = { entry: entryTags, story: () => ['story'] };
 
-/** Brings the calendar in line with a shelf whose records changed from `before` to `after`. */
+/** Brings the calendar in line with a shelf whose records changed from `before` (null if lost) to `after`. */
 export const markShelf = (view, shelf, before, after) => {
   const { entity, owner, date } = parseKey(shelf);
   if (!TAGS[entity]) return;
   if (entity === 'entry') copyMeasurements(view, owner, date, before, after);
-  const [had, has] = [before, after].map((records) => new Set(records.flatMap(TAGS[entity])));
+  const isOwnTag = (tag) => (tag === 'story') === (entity === 'story');
+  const had = before ? before.flatMap(TAGS[entity]) : tagsInUse(view, owner).filter(isOwnTag);
+  const has = new Set(after.flatMap(TAGS[entity]));
   const [month, bit] = [date.slice(0, 7), 1 << (Number(date.slice(8)) - 1)];
   for (const tag of new Set([...had, ...has])) {
     const calendar = view.get(calendarKey(owner), {});

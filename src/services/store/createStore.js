@@ -4,7 +4,7 @@
 // fallback; the store then loads every such key in one call and runs the function again. So these
 // functions must have no side effects, and must not change the values that they get.
 import { toIso } from '../../rules/days.js';
-import { KEYS, asideKey } from './layout.js';
+import { KEYS, asideKey, looksSound } from './layout.js';
 
 const CACHED_KEYS = 400;
 const BATCH_KEYS = 500;
@@ -40,7 +40,7 @@ export const createStore = ({ storage, newId, clock = Date.now, tabs }) => {
     for (const [key, raw] of Object.entries(values)) {
       try {
         const value = JSON.parse(raw);
-        if (typeof value !== 'object') throw new TypeError('Stored values are objects or arrays');
+        if (!looksSound(key, value)) throw new TypeError('Not what this key holds');
         cache.set(key, value);
       } catch {
         damaged.set(key, raw);
@@ -100,6 +100,17 @@ export const createStore = ({ storage, newId, clock = Date.now, tabs }) => {
     view.set(KEYS.damage, [...reports, ...fresh]);
   };
 
+  /** Loads some keys, and in the same read sees whether another tab has written since. */
+  const catchUp = async (keys) => {
+    const wanted = [KEYS.revision, ...keys.slice(0, BATCH_KEYS - 1)];
+    const { [KEYS.revision]: latest, ...values } = await storage.getMany(wanted);
+    const overtaken = revision !== undefined && latest !== revision;
+    if (overtaken) forget();
+    revision = latest;
+    remember(values);
+    return overtaken;
+  };
+
   const commit = async (change) => {
     const job = newJob();
     const task = (view) => {
@@ -107,13 +118,7 @@ export const createStore = ({ storage, newId, clock = Date.now, tabs }) => {
       setAside(view);
       return value;
     };
-    // One read fetches what the change lacks and shows whether another tab has written since.
-    const [first = []] = inBatches(run(task, job).missing, BATCH_KEYS - 1);
-    const { [KEYS.revision]: latest, ...values } = await storage.getMany([KEYS.revision, ...first]);
-    const overtaken = latest !== revision;
-    if (overtaken) forget();
-    revision = latest;
-    remember(values);
+    const overtaken = await catchUp(run(task, job).missing);
     const { value, staged } = await complete(task, job).finally(() => overtaken && notify(null));
     if (!staged.size) return value;
 
@@ -143,9 +148,14 @@ export const createStore = ({ storage, newId, clock = Date.now, tabs }) => {
 
   /** Gives `{ value, keys }`: the query's result and the keys that it depends on. */
   const trace = async (query) => {
-    const pass = await inTurn(() => complete(query, newJob()));
+    const pass = await inTurn(async () => {
+      const job = newJob();
+      if (revision === undefined) await catchUp(run(query, job).missing);
+      return complete(query, job);
+    });
+    const found = [...damaged.keys()];
     // On a full disk the damaged value stays where it is, until a write can set it aside.
-    if (damaged.size) await write(() => {}).catch(() => {});
+    if (found.length) await write((view) => found.forEach((key) => view.get(key))).catch(() => {});
     return pass;
   };
 

@@ -1,6 +1,8 @@
 // Where each thing is kept. Records sit on shelves: arrays small enough to rewrite on every save.
 // Changing anything here changes the stored format, and needs a new FORMAT_VERSION and a migration.
 
+import { TRACKER } from '../../rules/trackers.js';
+
 export const FORMAT_VERSION = 1;
 
 export const KEYS = {
@@ -46,4 +48,13 @@ export const asideKey = (id) => `aside/${id}`;
 export const parseKey = (key) => {
   const [area, entity, owner, date] = key.split('/');
   return { area, entity, owner, date };
+};
+
+const isEntry = ({ type, startAt, data }) => TRACKER[type] && !Number.isNaN(Date.parse(startAt)) && data;
+
+/** A quick look at whether a value that parsed is the kind of thing that its key holds. */
+export const looksSound = (key, value) => {
+  const { area, entity } = parseKey(key);
+  if (value === null || area !== 'shelf') return typeof value === 'object';
+  return Array.isArray(value) && value.every((record) => record?.id && (entity !== 'entry' || isEntry(record)));
 };

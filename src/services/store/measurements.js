@@ -15,8 +15,8 @@ const copiesOf = (entries) =>
 export const measurementsOf = (view, childId) => view.get(measurementsKey(childId), []);
 
 export const copyMeasurements = (view, childId, shelfDate, before, after) => {
-  const [had, has] = [before, after].map(copiesOf);
-  if (JSON.stringify(had) === JSON.stringify(has)) return;
+  const has = copiesOf(after);
+  if (before && JSON.stringify(copiesOf(before)) === JSON.stringify(has)) return;
   const others = measurementsOf(view, childId).filter(({ startAt }) => !startAt.startsWith(shelfDate));
   const all = [...others, ...has].sort(oldestFirst);
   view.set(measurementsKey(childId), all.length ? all : null);

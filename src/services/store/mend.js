@@ -25,6 +25,9 @@ export const mendStore = async (store) => {
   const keys = await store.allKeys();
   const under = (prefix) => keys.filter((key) => key.startsWith(prefix));
 
+  for (const { key } of open.filter((report) => report.key.startsWith('shelf/'))) {
+    await store.write((view) => markShelf(view, key, null, view.get(key, [])));
+  }
   if (lost(listShelf('child'))) {
     await store.write((view) => under('id/child/').forEach((key) => restoreChild(view, key)));
   }
