@@ -85,14 +85,14 @@ export const Ticks = ({ label, options, values, onChange, error, hint }) => {
   );
 };
 
-/** Buttons that fill in a field. Each item is `{ label, name, onPress }`, where `name` is what is read out. */
+/** Buttons that fill in a field. Each item is `{ label, onPress }`. */
 export const Shortcuts = ({ items }) => {
   const styles = useStyles();
   if (!items.length) return null;
   return (
     <View style={[styles.row, styles.wrap]}>
-      {items.map(({ label, name, onPress }) => (
-        <Tap key={label} aria-label={name} style={styles.shortcut} onPress={onPress}>
+      {items.map(({ label, onPress }) => (
+        <Tap key={label} style={styles.shortcut} onPress={onPress}>
           <Label bold size="small" tone="blue" numberOfLines={1}>
             {label}
           </Label>

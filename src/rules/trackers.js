@@ -1,7 +1,7 @@
 // The tracker table. Forms, validation, Today, the Timeline and the server are all driven by it.
 //
 // A row:   type, label, plural, icon, hue, fields, and optionally
-//          short (quick-add label), usual (ticked for a new child), ends (has an end time),
+//          short (one word of the label, for the quick-add bar), usual (ticked for a new child), ends (has an end time),
 //          single (never logged for several children at once), anyOf (one of these keys is needed).
 // A field: key, kind, label, and optionally required, min and max (metric), options, initial,
 //          suggest (offer recent values), sticky (start from the last value), perChild, hidden.
@@ -47,7 +47,7 @@ export const TRACKERS = [
     ],
   },
   {
-    type: 'pumping', label: 'Pumping', short: 'Pump', plural: 'pumping', icon: 'water-pump', hue: 'coral', single: true,
+    type: 'pumping', label: 'Pumping', plural: 'pumping', icon: 'water-pump', hue: 'coral', single: true,
     fields: [AMOUNT, NOTE],
   },
   {
@@ -96,11 +96,11 @@ export const TRACKERS = [
     fields: [prose('text', 'Observation'), quantity('temperature', 'temperatureC', 'Temperature', 30, 45), NOTE],
   },
   {
-    type: 'medication', label: 'Medication', short: 'Meds', plural: 'medications', icon: 'pill', hue: 'coral', usual: true,
+    type: 'medication', label: 'Medication', plural: 'medications', icon: 'pill', hue: 'coral', usual: true,
     fields: [line('name', 'Medicine', NEEDED), line('dose', 'Dose', { perChild: true }), instant('nextDueAt', 'Next dose due'), NOTE],
   },
   {
-    type: 'measurement', label: 'Measurement', short: 'Measure', plural: 'measurements', icon: 'ruler', hue: 'green', single: true,
+    type: 'measurement', label: 'Measurement', plural: 'measurements', icon: 'ruler', hue: 'green', single: true,
     anyOf: ['weightKg', 'lengthCm', 'headCm'],
     fields: [
       quantity('weight', 'weightKg', 'Weight', 0.3, 80),

@@ -1,7 +1,21 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TRACKERS } from '../../src/rules/trackers.js';
-import { addChild, button, counts, entryRows, field, log, onboard, radio, sees, setUpPhones, snapshot, tab, toggle } from '../support/browser.js';
+import {
+  addChild,
+  button,
+  counts,
+  entryRows,
+  field,
+  log,
+  onboard,
+  radio,
+  sees,
+  setUpPhones,
+  snapshot,
+  tab,
+  toggle,
+} from '../support/browser.js';
 
 const openPhone = setUpPhones();
 const start = async (child, options) => onboard(await openPhone(options), child);
@@ -59,7 +73,7 @@ test('every type is logged through the one form, and is all there after a reload
   await tab(page, 'Timeline').click();
   await counts(entryRows(page), typed.length);
   for (const [, , value] of typed) await counts(row(page, value), 1);
-  assert.match(await entryRows(page).last().innerText(), /12:30 · Sleep/);
+  assert.match(await entryRows(page).last().innerText(), /Sleep · 12:30/);
   await radio(page, 'Food').click();
   await counts(entryRows(page), 1);
 });
@@ -86,8 +100,17 @@ test('an entry is edited, moved to another day and child, deleted and brought ba
 
   const { x, y, width } = await row(page, '09:00').boundingBox();
   const touch = await page.context().newCDPSession(page);
-  for (const [type, left] of [['touchStart', 20], ['touchMove', 50], ['touchMove', 120], ['touchMove', 220], ['touchEnd']]) {
-    await touch.send('Input.dispatchTouchEvent', { type, touchPoints: left ? [{ x: x + width - left, y: y + 20 }] : [] });
+  for (const [type, left] of [
+    ['touchStart', 20],
+    ['touchMove', 50],
+    ['touchMove', 120],
+    ['touchMove', 220],
+    ['touchEnd'],
+  ]) {
+    await touch.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: left ? [{ x: x + width - left, y: y + 20 }] : [],
+    });
   }
   await counts(entryRows(page), 0);
   await button(page, 'Undo').click();
@@ -135,13 +158,18 @@ test('a sleep left running for over 16 hours asks when it ended', async () => {
 
 test('a medicine is due until it is given or stopped, and shows its last dose', async () => {
   const page = await start();
-  await log(page, 'medication', { Medicine: 'Iron', Dose: '1 ml', Time: '2026-12-01T09:00', 'Next dose due': '2027-05-04T18:00' });
+  await log(page, 'medication', {
+    Medicine: 'Iron',
+    Dose: '1 ml',
+    Time: '2026-12-01T09:00',
+    'Next dose due': '2027-05-04T18:00',
+  });
   await sees(snapshot(page), 'Iron, due 18:00');
   await button(page, 'Record dose of Iron').click();
   await field(page, 'Dose').waitFor();
   await sees(page, /Last dose 1 ml, .*2026, 09:00, by Parent/);
   assert.equal(await field(page, 'Dose').inputValue(), '');
-  await button(page, '4 hours later').click();
+  await button(page, '+4 h').click();
   await button(page, 'Save').click();
   await sees(snapshot(page), 'Iron, due 19:00');
   await button(page, 'Stop Iron').click();

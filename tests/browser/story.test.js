@@ -1,6 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { button, counts, entryRows, field, log, onboard, sees, setUpPhones, tab } from '../support/browser.js';
+import {
+  button,
+  counts,
+  entryRows,
+  field,
+  log,
+  onboard,
+  sees,
+  setUpPhones,
+  tab,
+} from '../support/browser.js';
 
 const openPhone = setUpPhones();
 
@@ -30,7 +40,11 @@ const rewrite = async (page, text) => {
 
 test('acceptance 7: the Evening Story mentions a food logged on three days this week', async () => {
   const page = await onboard(await openPhone());
-  for (const [day, Food] of [['04-29', 'Pasta'], ['05-02', 'pasta, peas'], ['05-04', 'pasta']]) {
+  for (const [day, Food] of [
+    ['04-29', 'Pasta'],
+    ['05-02', 'pasta, peas'],
+    ['05-04', 'pasta'],
+  ]) {
     await log(page, 'food', { Food, Time: `2027-${day}T12:00` });
   }
   await button(page, 'Story').click();
@@ -51,7 +65,10 @@ test('acceptance 8: a parent edits and approves the story, finds it in Memories,
   assert.deepEqual(await page.evaluate(() => window.voice), { said: [], stops: 0 });
   await button(page, 'Play').click();
   await page.waitForFunction(() => window.voice.said.length === 2);
-  assert.deepEqual(await page.evaluate(() => window.voice.said), ['Mia drank 120 milliliters.', 'Then we all sang.']);
+  assert.deepEqual(await page.evaluate(() => window.voice.said), [
+    'Mia drank 120 milliliters.',
+    'Then we all sang.',
+  ]);
   await button(page, 'Back').click();
   await page.waitForFunction(() => window.voice.stops === 1);
 });
@@ -86,7 +103,7 @@ test('an edit survives a restart and new entries, stays out of Memories, and Dis
   await page.reload();
   await button(page, 'Story').click();
   await sees(page, 'My own words.');
-  await sees(page, '1 note that may touch on health was left out');
+  await sees(page, '1 note was left out');
   await button(page, 'Discard').click();
   await sees(page, 'This draft was discarded');
   await button(page, 'Undo').click();

@@ -1,7 +1,22 @@
 // Taps are counted from Today until the entry is saved and shown.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addChild, button, checkbox, counts, entryRows, field, log, onboard, radio, sees, setUpPhones, snapshot, storedIn, tab } from '../support/browser.js';
+import {
+  addChild,
+  button,
+  checkbox,
+  counts,
+  entryRows,
+  field,
+  log,
+  onboard,
+  radio,
+  sees,
+  setUpPhones,
+  snapshot,
+  storedIn,
+  tab,
+} from '../support/browser.js';
 
 const openPhone = setUpPhones();
 
@@ -20,7 +35,12 @@ const takes = async (page, taps, job) => {
     for (const type of Object.keys(window.effort)) addEventListener(type, window.count, true);
   });
   await job();
-  assert.deepEqual(await page.evaluate(() => window.effort), { pointerdown: taps, keydown: 0, input: 0, scroll: 0 });
+  assert.deepEqual(await page.evaluate(() => window.effort), {
+    pointerdown: taps,
+    keydown: 0,
+    input: 0,
+    scroll: 0,
+  });
 };
 
 const tapThenSee = async (page, names, text) => {
@@ -37,14 +57,15 @@ test('the same bottle takes 1 tap, another usual amount 3, and "15 minutes ago" 
   const page = await start();
   await log(page, 'bottle', { Amount: '90', Time: '2027-05-04T08:00' });
   await log(page, 'bottle', { Amount: '120', Time: '2027-05-04T11:00' });
-  await takes(page, 4, () => tapThenSee(page, ['Log bottle', '120 ml', '15 minutes ago', 'Save'], '15 min ago'));
+  await takes(page, 4, () => tapThenSee(page, ['Log bottle', '120 ml', '15 min ago', 'Save'], '15 min ago'));
   await takes(page, 1, () => tapThenSee(page, ['Repeat bottle, 120 ml'], '4 bottles, 450 ml'));
   await takes(page, 3, () => tapThenSee(page, ['Log bottle', '90 ml', 'Save'], '5 bottles, 540 ml'));
 });
 
 test('a diaper takes 1 tap, names the child, moves no button and can be undone', async () => {
   const page = await start();
-  const places = () => Promise.all(['Dirty diaper', 'Start sleep', 'Log note'].map((name) => button(page, name).boundingBox()));
+  const places = () =>
+    Promise.all(['Dirty diaper', 'Start sleep', 'Log note'].map((name) => button(page, name).boundingBox()));
   const before = await places();
   await takes(page, 1, () => tapThenSee(page, ['Wet diaper'], '1 wet · 0 dirty'));
   await takes(page, 1, () => tapThenSee(page, ['Dirty diaper'], '1 wet · 1 dirty'));
@@ -56,15 +77,15 @@ test('a diaper takes 1 tap, names the child, moves no button and can be undone',
 test('each timer step takes 1 tap, and timers survive a restart', async () => {
   const page = await start();
   await takes(page, 1, () => tapThenSee(page, ['Start sleep'], 'Asleep since 15:00'));
-  await takes(page, 1, () => tapThenSee(page, ['Start nursing, left'], 'still running'));
+  await takes(page, 1, () => tapThenSee(page, ['Nurse left'], 'still running'));
   await page.clock.fastForward('08:00');
-  await takes(page, 1, () => tapThenSee(page, ['Switch side, to right'], 'Left 8 min'));
+  await takes(page, 1, () => tapThenSee(page, ['Switch to right'], 'Left 8 min'));
   await page.reload();
   await snapshot(page).waitFor();
   await page.clock.fastForward('11:00');
   await sees(snapshot(page), 'Left 8 min · Right 11 min · still running');
   await takes(page, 1, () => tapThenSee(page, ['Stop nursing'], /Right 11 min$/));
-  await button(page, 'Start nursing, right, the last side').waitFor();
+  await button(page, 'Nurse right, last side').waitFor();
   await takes(page, 1, () => tapThenSee(page, ['End sleep'], 'Awake since 15:19'));
 });
 
@@ -72,10 +93,18 @@ test('a double tap makes one entry, and does not end the timer that it started',
   const page = await start();
   // With the clock held, the second tap is as quick on a slow machine as on a fast one.
   await page.clock.pauseAt('2027-05-04T15:05:00Z');
-  for (const name of ['Wet diaper', 'Start sleep', 'Start nursing, left']) await button(page, name).dblclick({ delay: 100 });
+  for (const name of ['Wet diaper', 'Start sleep', 'Nurse left'])
+    await button(page, name).dblclick({ delay: 100 });
   await button(page, 'Stop nursing').waitFor();
   const entries = await storedEntries(page);
-  assert.deepEqual(entries.map(({ type, endAt }) => [type, endAt]), [['diaper', null], ['sleep', null], ['nursing', null]]);
+  assert.deepEqual(
+    entries.map(({ type, endAt }) => [type, endAt]),
+    [
+      ['diaper', null],
+      ['sleep', null],
+      ['nursing', null],
+    ],
+  );
 });
 
 test('a twin takes 1 tap more, and each child’s last feed and timer take none', async () => {
@@ -97,7 +126,10 @@ test('a twin takes 1 tap more, and each child’s last feed and timer take none'
 
 test('field case 10: three quick taps on Save make one entry for each chosen child', async () => {
   const page = await start('Leo');
-  for (const [twins, total] of [[false, 1], [true, 3]]) {
+  for (const [twins, total] of [
+    [false, 1],
+    [true, 3],
+  ]) {
     await button(page, 'Log bottle').click();
     await field(page, 'Amount').fill('95');
     if (twins) await checkbox(page, 'Leo').click();
@@ -117,8 +149,14 @@ test('field case 15: triplets get a diaper each, and pumped milk is counted once
   await button(page, 'Save').click();
   await snapshot(page).waitFor();
   const entries = await storedEntries(page);
-  assert.equal(new Set(entries.filter(({ type }) => type === 'diaper').map(({ childId }) => childId)).size, 3);
-  assert.deepEqual(entries.filter(({ type }) => type === 'pumping').map(({ data }) => data.amountMl), [150]);
+  assert.equal(
+    new Set(entries.filter(({ type }) => type === 'diaper').map(({ childId }) => childId)).size,
+    3,
+  );
+  assert.deepEqual(
+    entries.filter(({ type }) => type === 'pumping').map(({ data }) => data.amountMl),
+    [150],
+  );
 });
 
 test('twins are each asked for their own dose', async () => {

@@ -59,7 +59,6 @@ const shortcutsFor = (field, form, recent, units) => {
   if (field.key !== 'nextDueAt' || Number.isNaN(start)) return [];
   return NEXT_DOSE_HOURS.map((hours) => ({
     label: `+${hours} h`,
-    name: `${hours} hours later`,
     onPress: () => onChange(toIso(start + hours * HOUR)),
   }));
 };

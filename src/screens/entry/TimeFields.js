@@ -7,9 +7,9 @@ import { TRACKER } from '../../rules/trackers.js';
 const minutesAgo = (minutes) => toIso(Date.now() - minutes * MINUTE);
 
 const STARTS = [
-  [5, '5 min ago', '5 minutes ago'],
-  [15, '15 min ago', '15 minutes ago'],
-  [30, '30 min ago', '30 minutes ago'],
+  [5, '5 min ago'],
+  [15, '15 min ago'],
+  [30, '30 min ago'],
 ];
 const ENDS = [
   [0, 'Ended now'],
@@ -19,9 +19,8 @@ const ENDS = [
 const TimeField = ({ shortcuts, ...field }) => (
   <DateField withTime {...field}>
     <Shortcuts
-      items={shortcuts.map(([minutes, label, name]) => ({
+      items={shortcuts.map(([minutes, label]) => ({
         label,
-        name,
         onPress: () => field.onChange(minutesAgo(minutes)),
       }))}
     />

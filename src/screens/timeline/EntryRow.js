@@ -30,7 +30,7 @@ export const EntryRow = memo(function EntryRow({ entry, value, prefs, onOpen, on
         >
           <IconBadge name={icon} hue={hue} />
           <Fill>
-            <Label bold>{dotted(time, label)}</Label>
+            <Label bold>{dotted(label, time)}</Label>
             {Boolean(value) && (
               <Label size="small" numberOfLines={3}>
                 {value}

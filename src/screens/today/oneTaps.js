@@ -23,7 +23,8 @@ const bottle = ({ latest }, { prefs }) => {
   const amount = quantityText('volume', amountMl, prefs.units);
   return {
     ...base,
-    text: 'Repeat',
+    icon: 'refresh',
+    text: 'Bottle',
     detail: amount,
     name: `Repeat bottle, ${amount}`,
     done: `bottle, ${amount}`,
@@ -67,7 +68,7 @@ const nursing =
         ...base,
         text: `Nurse ${word}`,
         detail: wasLast && 'Last side',
-        name: `Start nursing, ${word}${wasLast ? ', the last side' : ''}`,
+        name: `Nurse ${word}${wasLast ? ', last side' : ''}`,
         done: `nursing on the ${word}`,
         add: (at) => nursingStart(side, at),
       };
@@ -83,7 +84,7 @@ const nursing =
           ...base,
           icon: 'stop',
           text: 'Stop',
-          detail: `On ${word}`,
+          detail: 'nursing',
           name: 'Stop nursing',
           done: 'nursing ended',
           ...amend(stopNursing),
@@ -93,7 +94,7 @@ const nursing =
           icon: 'swap-horizontal',
           text: 'Switch',
           detail: `to ${word}`,
-          name: `Switch side, to ${word}`,
+          name: `Switch to ${word}`,
           done: `switched to the ${word}`,
           ...amend(switchSide),
         };
