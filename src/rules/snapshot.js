@@ -66,8 +66,8 @@ const sleepCard = ({ care, totals, prefs, when }) => {
     title: 'Sleep',
     value: durationText(totals.sleepMinutes),
     lines: [
-      asleep ? `Asleep since ${when(asleep)}` : last && `Awake since ${clockText(last.endAt, prefs)}`,
       waking && `Woke at ${clockText(waking.endAt, prefs)}`,
+      asleep ? `Asleep since ${when(asleep)}` : last && `Awake since ${clockText(last.endAt, prefs)}`,
     ],
   };
 };

@@ -97,7 +97,12 @@ export const TRACKERS = [
   },
   {
     type: 'medication', label: 'Medication', plural: 'medications', icon: 'pill', hue: 'coral', usual: true,
-    fields: [line('name', 'Medicine', NEEDED), line('dose', 'Dose', { perChild: true }), instant('nextDueAt', 'Next dose due'), NOTE],
+    fields: [
+      line('name', 'Medicine', NEEDED),
+      line('dose', 'Dose', { perChild: true }),
+      instant('nextDueAt', 'Next dose due', { hint: 'Leave empty, and Today will not list this medicine as due.' }),
+      NOTE,
+    ],
   },
   {
     type: 'measurement', label: 'Measurement', plural: 'measurements', icon: 'ruler', hue: 'green', single: true,
