@@ -4,11 +4,12 @@ import { useFamily } from '../context/FamilyContext';
 import { themed } from '../context/LookContext';
 import { Label } from './Label';
 import { Tap } from './Tap';
+import { useIsCramped } from './useIsCramped.js';
 
 /** `linesOf(child)` gives the lines under each name. Without it, an only child needs no switcher. */
 export const ChildSwitcher = ({ linesOf }) => {
   const { children, child: chosen, selectChild } = useFamily();
-  const styles = useStyles();
+  const [styles, cramped] = [useStyles(), useIsCramped()];
   if (!linesOf && children.length < 2) return null;
   const several = children.length > 1;
   const row = (
@@ -27,7 +28,7 @@ export const ChildSwitcher = ({ linesOf }) => {
             aria-checked={on}
             style={[
               styles.child,
-              children.length > 2 && linesOf && styles.narrow,
+              children.length > (cramped ? 1 : 2) && linesOf && styles.narrow,
               children.length > 3 && styles.fixed,
               on && several && styles.on,
             ]}
@@ -37,13 +38,7 @@ export const ChildSwitcher = ({ linesOf }) => {
               {child.name}
             </Label>
             {linesOf?.(child).map((line, i) => (
-              <Label
-                key={i}
-                size={several ? 'caption' : 'small'}
-                tone="muted"
-                {...text}
-                numberOfLines={children.length > 2 ? 2 : 1}
-              >
+              <Label key={i} size={several ? 'caption' : 'small'} tone="muted" {...text} numberOfLines={2}>
                 {line}
               </Label>
             ))}

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, unstable_createElement as createElement } from 'react-native-web';
+import { SPACE } from '../constants/theme.js';
 import { useFamily } from '../context/FamilyContext';
 import { instantOf, isPlainDate, wallTime } from '../rules/days.js';
 import { Row } from './Card';
 import { useFieldStyles } from './Field';
+import { useIsCramped } from './useIsCramped.js';
 
 // Not empty, so that a half-typed date is refused and not quietly dropped.
 const UNFINISHED = 'unfinished';
@@ -13,7 +15,7 @@ const BrowserInput = (props) => createElement('input', props);
 /** A plain date, or with `withTime` an instant. Empty is ''. */
 export const DateInput = ({ label, value, onChange, withTime, error }) => {
   const { timeZone } = useFamily().prefs;
-  const fieldStyles = useFieldStyles();
+  const [fieldStyles, cramped] = [useFieldStyles(), useIsCramped()];
   const [typed, setTyped] = useState('');
   const shown = value === UNFINISHED ? typed : withTime && value ? wallTime(value, timeZone) : value;
 
@@ -40,10 +42,20 @@ export const DateInput = ({ label, value, onChange, withTime, error }) => {
         value={shown}
         onChange={read}
         onBlur={read}
-        style={[fieldStyles.box, fieldStyles.input, styles.border, error && fieldStyles.wrong]}
+        style={[
+          fieldStyles.box,
+          fieldStyles.input,
+          styles.border,
+          cramped && styles.tight,
+          error && fieldStyles.wrong,
+        ]}
       />
     </Row>
   );
 };
 
-const styles = StyleSheet.create({ border: { borderStyle: 'solid', boxSizing: 'border-box' } });
+const styles = StyleSheet.create({
+  border: { borderStyle: 'solid', boxSizing: 'border-box' },
+  // Leaves room for AM or PM.
+  tight: { paddingHorizontal: SPACE.xs + 2, letterSpacing: -0.5 },
+});

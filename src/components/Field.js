@@ -3,10 +3,11 @@ import { FACE, RADIUS, SIZE, SPACE, TYPE } from '../constants/theme.js';
 import { themed, usePalette } from '../context/LookContext';
 import { Row } from './Card';
 import { Label } from './Label';
+import { useWrongField } from './useErrorInView.js';
 
 /** A label above its control, and the error or hint below. */
 export const Field = ({ label, hint, error, children }) => (
-  <View style={useFieldStyles().field}>
+  <View ref={useWrongField(Boolean(error))} style={useFieldStyles().field}>
     {label && (
       <Label bold size="small">
         {label}

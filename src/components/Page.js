@@ -10,17 +10,32 @@ import { Fill, Row } from './Card';
 import { Label } from './Label';
 import { NoticeBar } from './NoticeBar';
 import { revealFocusedField } from './revealFocusedField.js';
+import { WrongFields, useErrorInView } from './useErrorInView.js';
 
 /**
  * The frame of every screen. `top` stays under the header and `footer` stays above the keyboard, while
  * the children scroll; with `list` they bring their own scrolling. `tab` marks a screen of the tab bar,
- * and every other gets a Back button unless it is the `first`.
+ * and every other gets a Back button unless it is the `first`. A form gives `lastTry`, which changes
+ * with each try to save, to have the first wrong field scrolled into view.
  */
-export const Page = ({ title, tab, first, actions, top, footer, dock, list, scrollRef, children }) => {
+export const Page = ({
+  title,
+  tab,
+  first,
+  actions,
+  top,
+  footer,
+  dock,
+  list,
+  scrollRef,
+  lastTry,
+  children,
+}) => {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const ownRef = useRef(null);
   const scroll = scrollRef ?? ownRef;
+  const wrongFields = useErrorInView(scroll, lastTry);
   // A screen that opens puts away the last confirmation, whose Undo would be out of place on it.
   useLayoutEffect(() => {
     if (!tab) dismissNotice();
@@ -59,7 +74,7 @@ export const Page = ({ title, tab, first, actions, top, footer, dock, list, scro
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={pageContent}
             >
-              {children}
+              <WrongFields value={wrongFields}>{children}</WrongFields>
             </ScrollView>
           )}
           <NoticeBar />

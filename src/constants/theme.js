@@ -59,6 +59,7 @@ export const SIZE = {
   thumb: 56,
   photo: 220,
   chart: 220,
+  roomyScreen: 360,
   column: 640,
 };
 

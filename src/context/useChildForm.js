@@ -9,16 +9,17 @@ const NEW_CHILD = { name: '', birthDate: '', visibleTrackers: USUAL_TYPES };
 export const useChildForm = (stored = NEW_CHILD) => {
   const { today } = useFamily();
   const [edits, setEdits] = useState({});
-  const [checked, setChecked] = useState(false);
+  const [tries, setTries] = useState(0);
   const values = { ...stored, dueDate: stored.dueDate ?? '', sex: stored.sex ?? '', ...edits };
   return {
     values,
-    errors: checked ? readChildForm(values, today).errors : {},
+    tries,
+    errors: tries ? readChildForm(values, today).errors : {},
     touched: Object.keys(edits).length > 0,
     onChange: (changes) => setEdits((old) => ({ ...old, ...changes })),
     read: () => {
       const { child, errors } = readChildForm(values, today);
-      setChecked(true);
+      setTries(tries + 1);
       return Object.keys(errors).length ? null : child;
     },
   };

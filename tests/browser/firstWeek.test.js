@@ -8,6 +8,7 @@ import {
   counts,
   entryRows,
   field,
+  log,
   onboard,
   radio,
   sees,
@@ -89,4 +90,45 @@ test('Reopen brings a nursing back whole after a switch to the other twin', asyn
   assert.equal(await field(page, 'Minutes right').inputValue(), '12');
   await button(page, 'Save').click();
   await sees(page, 'Leonardo: nursing saved, Right · 12 min');
+});
+
+const SMALL = { viewport: { width: 320, height: 568 } };
+
+/** Waits until the middle of an element is on the screen with nothing over it. */
+const showsUncovered = async (locator) =>
+  locator.page().waitForFunction(
+    (element) => {
+      const { x, y, width, height } = element.getBoundingClientRect();
+      return element.contains(element.ownerDocument.elementFromPoint(x + width / 2, y + height / 2));
+    },
+    await locator.elementHandle(),
+  );
+
+test('a refused save scrolls to the field that is wrong', async () => {
+  const page = await twins(SMALL);
+  await button(page, 'Log medication').click();
+  await field(page, 'Time').fill('2027-05-05T15:00');
+  await field(page, 'Medicine').fill('Iron drops');
+  await button(page, 'Save').click();
+  await showsUncovered(page.getByText('That is more than 1 hour in the future.'));
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+
+  await tab(page, 'Settings').click();
+  await button(page, 'Add a child').click();
+  await checkbox(page, 'Photo').click();
+  await button(page, 'Save').click();
+  await showsUncovered(page.getByText('Name is needed.'));
+});
+
+test('on a small phone, the last side is named and a blocked story shows its way out', async () => {
+  const page = await twins(SMALL);
+  await log(page, 'nursing', { Right: true, 'Minutes right': '10' });
+  const side = button(page, 'Start nursing, right, the last side').getByText(/right/i);
+  assert.ok(await side.evaluate((text) => text.scrollWidth <= text.clientWidth));
+  await button(page, 'Story').click();
+  await button(page, 'Edit').click();
+  await field(page, 'Story text').fill('He laughed. He probably has reflux.');
+  await button(page, 'Approve').click();
+  await showsUncovered(button(page, 'Move to a health observation'));
 });

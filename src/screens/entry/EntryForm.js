@@ -92,7 +92,7 @@ export const EntryForm = ({ base, recent, params }) => {
   );
 
   return (
-    <Page title={label} actions={actions} footer={footer}>
+    <Page title={label} actions={actions} footer={footer} lastTry={form.checkedAt}>
       {mine ? (
         <EntryFields base={base} form={form} recent={recent} />
       ) : (

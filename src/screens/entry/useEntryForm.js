@@ -60,6 +60,7 @@ export const useEntryForm = (base, { askEnd, resume }) => {
     childGone: nobodyLeft || (Boolean(base.id) && !isHere(base.childId)),
     jpeg,
     setJpeg,
+    checkedAt,
     hasErrors: Boolean(checked) && [...checked.values()].some(({ errors }) => Object.keys(errors).length),
     /** The value, error and onChange of one field. */
     field: (key, childId = childIds[0] ?? base.childId) => ({

@@ -11,7 +11,12 @@ export const FirstChildScreen = ({ navigation }) => {
     if (child) navigation.navigate('FirstTrackers', { child });
   };
   return (
-    <Step number={2} title="Add first child" footer={<Button label="Continue" onPress={next} />}>
+    <Step
+      number={2}
+      title="Add first child"
+      lastTry={form.tries}
+      footer={<Button label="Continue" onPress={next} />}
+    >
       <Card group>
         <ChildFields {...form} />
       </Card>

@@ -38,7 +38,11 @@ export const ChildScreen = ({ route }) => {
     );
   }
   return (
-    <Page title={stored?.name ?? 'Add a child'} footer={<Button label="Save" onPress={() => once(save)} />}>
+    <Page
+      title={stored?.name ?? 'Add a child'}
+      lastTry={form.tries}
+      footer={<Button label="Save" onPress={() => once(save)} />}
+    >
       <Card group>
         <ChildFields {...form} />
       </Card>

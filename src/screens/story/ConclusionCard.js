@@ -13,10 +13,6 @@ const REASONS = {
 
 export const ConclusionCard = ({ conclusions, onMove }) => (
   <Card role="alert" title="Not approved yet">
-    <Label size="small" tone="muted">
-      A story tells what happened and leaves medical conclusions out. You can reword the sentence, or keep
-      your words as a health observation.
-    </Label>
     {conclusions.map(({ sentence, kind }, i) => (
       <Fragment key={i}>
         <Label bold>{`“${sentence}”`}</Label>
@@ -31,5 +27,9 @@ export const ConclusionCard = ({ conclusions, onMove }) => (
         />
       </Fragment>
     ))}
+    <Label size="small" tone="muted">
+      A story tells what happened and leaves medical conclusions out. You can reword the sentence, or keep
+      your words as a health observation.
+    </Label>
   </Card>
 );

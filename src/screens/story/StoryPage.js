@@ -60,6 +60,12 @@ const StoryCard = ({ story }) => {
 const Actions = ({ story, act }) => {
   const isParent = manages(useFamily().me);
   const kept = story.status === 'approved';
+  const verdicts = !kept && (
+    <>
+      <Button quiet grow danger label="Discard" onPress={act(story.discard)} />
+      {isParent && <Button grow label="Approve" onPress={act(story.approve)} />}
+    </>
+  );
   return (
     <>
       <Row wrap>
@@ -67,12 +73,9 @@ const Actions = ({ story, act }) => {
         {!story.editing && (isParent || !kept) && (
           <Button quiet grow icon="pencil-outline" label="Edit" onPress={story.edit} />
         )}
-        {!kept && <Button quiet grow danger label="Discard" onPress={act(story.discard)} />}
-        {story.editing && isParent && <Button grow label="Approve" onPress={act(story.approve)} />}
+        {story.editing && verdicts}
       </Row>
-      {!kept && !story.editing && isParent && (
-        <Button icon="check" label="Approve" onPress={act(story.approve)} />
-      )}
+      {!story.editing && verdicts && <Row wrap>{verdicts}</Row>}
       {!kept && !isParent && (
         <Label center size="small">
           Only a parent can approve a story.

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
+import { Button, RoundButton } from '../../components/Button';
 import { Choices } from '../../components/Choices';
 import { DayStepper } from '../../components/DayStepper';
+import { useIsCramped } from '../../components/useIsCramped.js';
 import { useNow } from '../../context/clock.js';
 import { useFamily } from '../../context/FamilyContext';
 import { localHour, shiftDate } from '../../rules/days.js';
@@ -13,11 +14,14 @@ const KINDS = Object.entries(STORY_TITLES).map(([value, label]) => ({ value, lab
 // Until then, the day that a parent wants to tell is usually the one that just ended.
 const NIGHT_ENDS_AT = 4;
 
+const QuietButton = (props) => <Button quiet {...props} />;
+
 export const StoryScreen = ({ navigation, route: { params } }) => {
   const { child, prefs, today } = useFamily();
   const now = useNow();
   const [date, setDate] = useState(params?.date ?? today);
   const [kind, setKind] = useState(params?.kind ?? 'today');
+  const MemoriesButton = useIsCramped() ? RoundButton : QuietButton;
   const isNight = date === today && localHour(now, prefs.timeZone) < NIGHT_ENDS_AT;
 
   const chooser = (
@@ -37,8 +41,7 @@ export const StoryScreen = ({ navigation, route: { params } }) => {
     title: child.name,
     top: <Choices tabs name="Kind of story" options={KINDS} value={kind} onChange={setKind} />,
     actions: (
-      <Button
-        quiet
+      <MemoriesButton
         icon="heart-outline"
         label="Memories"
         onPress={() => navigation.navigate('Memories', undefined, { pop: true })}

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Icon, IconBadge } from '../../components/Icon';
 import { Label } from '../../components/Label';
 import { Tap } from '../../components/Tap';
+import { useIsCramped } from '../../components/useIsCramped.js';
 import { BAR_TEXT_SCALE, RADIUS, SIZE, SPACE } from '../../constants/theme.js';
 import { useNow } from '../../context/clock.js';
 import { useFamily } from '../../context/FamilyContext';
@@ -66,8 +67,8 @@ const QuickAdd = memo(function QuickAdd({ types }) {
 /** The one-tap buttons and the quick-add bar, fixed at the foot of Today. */
 export const CareDock = ({ careOf }) => {
   const { me, child, prefs } = useFamily();
-  const [styles, now] = [useStyles(), useNow()];
-  const buttonsOf = (one) => oneTapsFor(one, careOf(one), { me, prefs, now });
+  const [styles, now, cramped] = [useStyles(), useNow(), useIsCramped()];
+  const buttonsOf = (one) => oneTapsFor(one, careOf(one), { me, prefs, now, cramped });
   const buttons = buttonsOf(child);
   const press = useOneTap(buttonsOf);
 

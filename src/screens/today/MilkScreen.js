@@ -1,7 +1,9 @@
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { BlankCard, Card, Fill, Row } from '../../components/Card';
 import { Label } from '../../components/Label';
 import { Page } from '../../components/Page';
+import { useIsCramped } from '../../components/useIsCramped.js';
 import { useNow } from '../../context/clock.js';
 import { isDoubleTap } from '../../context/doubleTap.js';
 import { useFamily } from '../../context/FamilyContext';
@@ -20,6 +22,7 @@ const PLACES = { fridge: 'Fridge', freezer: 'Freezer' };
 
 const Bag = ({ bag, now, onEdit }) => {
   const { me, prefs, today } = useFamily();
+  const cramped = useIsCramped();
   const amount = quantityText('volume', bag.data.amountMl, prefs.units);
   const [stored, expiry] = [bag.startAt, expiryOf(bag)].map((at) => momentText(at, today, prefs));
   const expired = isExpired(bag, now);
@@ -29,8 +32,8 @@ const Bag = ({ bag, now, onEdit }) => {
     tell(`${amount} marked as used`, [undoAction(undo)]);
   };
   return (
-    <Row>
-      <Fill>
+    <Row wrap={cramped}>
+      <Fill style={cramped && styles.ownLine}>
         <Label bold>{amount}</Label>
         <Label size="small" tone="muted">{`Stored ${stored}`}</Label>
         <Label size="small" bold={expired} tone={expired ? 'error' : 'muted'}>
@@ -39,8 +42,15 @@ const Bag = ({ bag, now, onEdit }) => {
       </Fill>
       {mayEdit(me, bag) && (
         <>
-          <Button quiet label="Edit" aria-label={`Edit ${amount}, stored ${stored}`} onPress={onEdit} />
           <Button
+            quiet
+            grow={cramped}
+            label="Edit"
+            aria-label={`Edit ${amount}, stored ${stored}`}
+            onPress={onEdit}
+          />
+          <Button
+            grow={cramped}
             label="Used"
             aria-label={`Used ${amount}, stored ${stored}`}
             onPress={() => attempt(markUsed)}
@@ -96,3 +106,5 @@ export const MilkScreen = ({ navigation }) => {
     </Page>
   );
 };
+
+const styles = StyleSheet.create({ ownLine: { minWidth: '100%' } });

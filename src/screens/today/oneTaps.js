@@ -12,6 +12,7 @@ import {
   switchSide,
   wasForgotten,
 } from '../../rules/timers.js';
+import { optionLabel } from '../../rules/trackers.js';
 import { quantityText } from '../../rules/units.js';
 import { amendEntry, endSleeps } from '../../services/store/care.js';
 
@@ -58,7 +59,7 @@ const sleep = ({ running }, { now }) => {
 
 const nursing =
   (side) =>
-  ({ running, latest }, { me, now }) => {
+  ({ running, latest }, { me, now, cramped }) => {
     const base = { slot: side, type: 'nursing' };
     const word = SIDE_WORD[side];
     const timer = runningTimer(running, 'nursing');
@@ -66,7 +67,7 @@ const nursing =
       const wasLast = latest.nursing && lastSideOf(latest.nursing) === side;
       return {
         ...base,
-        text: `Nurse ${word}`,
+        text: wasLast && cramped ? optionLabel('nursing', 'side', side) : `Nurse ${word}`,
         detail: wasLast && 'Last side',
         name: `Nurse ${word}${wasLast ? ', last side' : ''}`,
         done: `nursing on the ${word}`,
@@ -109,7 +110,7 @@ const BUTTONS = [
   nursing('R'),
 ];
 
-/** `context` is `{ me, prefs, now }`. */
+/** `context` is `{ me, prefs, now, cramped }`. */
 export const oneTapsFor = (child, care, context) =>
   BUTTONS.map((button) => button(care, context))
     .filter(({ type }) => child.visibleTrackers.includes(type) && mayAdd(context.me, type))

@@ -22,7 +22,7 @@ export const PlanForm = ({ entity, id, title, blank, fields, alsoWrite, deleteTe
   const { child, today } = useFamily();
   const stored = useStored((view) => (id ? findRecord(view, entity, id) : null), [entity, id]);
   const [edits, setEdits] = useState({});
-  const [checked, setChecked] = useState(false);
+  const [tries, setTries] = useState(0);
   const [question, leave] = useLeaveGuard(Object.keys(edits).length > 0);
   const [confirmation, confirm] = useConfirm();
   const once = useOnce();
@@ -33,12 +33,12 @@ export const PlanForm = ({ entity, id, title, blank, fields, alsoWrite, deleteTe
   const errors = recordErrors(entity, { id: 'new', updatedAt: `${today}T00:00Z`, ...values, ...typed });
   const field = (key) => ({
     value: values[key] ?? '',
-    error: checked ? errors[key] : undefined,
+    error: tries ? errors[key] : undefined,
     onChange: (value) => setEdits((old) => ({ ...old, [key]: value })),
   });
 
   const save = async () => {
-    setChecked(true);
+    setTries(tries + 1);
     if (Object.keys(errors).length) return false;
     await store.write((view) => {
       const saved = id
@@ -67,6 +67,7 @@ export const PlanForm = ({ entity, id, title, blank, fields, alsoWrite, deleteTe
   return (
     <Page
       title={title}
+      lastTry={tries}
       actions={id && <RoundButton label="Delete" icon="trash-can-outline" onPress={() => once(remove)} />}
       footer={<Button label="Save" onPress={() => once(save)} />}
     >
