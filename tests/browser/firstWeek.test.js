@@ -124,7 +124,7 @@ test('a refused save scrolls to the field that is wrong', async () => {
 test('on a small phone, the last side is named and a blocked story shows its way out', async () => {
   const page = await twins(SMALL);
   await log(page, 'nursing', { Right: true, 'Minutes right': '10' });
-  const side = button(page, 'Start nursing, right, the last side').getByText(/right/i);
+  const side = button(page, 'Nurse right, last side').getByText(/right/i);
   assert.ok(await side.evaluate((text) => text.scrollWidth <= text.clientWidth));
   await button(page, 'Story').click();
   await button(page, 'Edit').click();
