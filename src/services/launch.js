@@ -6,10 +6,9 @@ import { syncOnceShared } from './familySync.js';
 import { store } from './record.js';
 import { abandonRestore, finishErasing } from './store/erase.js';
 import { KEYS, listShelf } from './store/layout.js';
-import { measurementsOf } from './store/measurements.js';
 import { mendStore } from './store/mend.js';
 import { openRecord } from './store/openRecord.js';
-import { visibleChildren } from './store/queries.js';
+import { warmUp } from './warmUp.js';
 import { eraseLeftovers } from './wipe.js';
 
 const AFTER_FIRST_SCREEN = 500;
@@ -17,13 +16,12 @@ const AFTER_FIRST_SCREEN = 500;
 // A repair that fails, as on a full disk, is tried again at the next launch.
 const mend = () => mendStore(store).catch(() => {});
 
-const housekeeping = () => {
+const housekeeping = (childId) => {
+  warmUp(childId);
   keepOffline();
   syncOnceShared();
   finishErasing(store, photoFiles).catch(() => {});
   discardPlainFiles();
-  // With these in memory, Growth Leaf draws its chart in its first frame.
-  store.read((view) => visibleChildren(view).map(({ id }) => measurementsOf(view, id))).catch(() => {});
 };
 
 /** Does all that must happen before the first screen, and gives the child who was last chosen. */
@@ -48,7 +46,7 @@ export const launch = async () => {
   if (restoring) await store.write(abandonRestore).catch(() => {});
   await mend();
   await fonts;
-  setTimeout(housekeeping, AFTER_FIRST_SCREEN);
+  setTimeout(housekeeping, AFTER_FIRST_SCREEN, childId);
   return childId;
 };
 

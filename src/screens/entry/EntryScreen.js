@@ -5,11 +5,9 @@ import { useFamily } from '../../context/FamilyContext';
 import { useStored } from '../../context/useStored.js';
 import { toIso } from '../../rules/days.js';
 import { startingData } from '../../rules/suggestions.js';
-import { entriesTagged } from '../../services/store/queries.js';
+import { recentEntries } from '../../services/store/queries.js';
 import { findRecord } from '../../services/store/shelves.js';
 import { EntryForm } from './EntryForm';
-
-const RECENT_DAYS = 7;
 
 /**
  * Opens with `{ entryId }` to edit, or with `{ type, preset }` to add, where `preset` is any part of the
@@ -25,7 +23,7 @@ export const EntryScreen = ({ route: { params } }) => {
     (view) => {
       const entry = entryId && findRecord(view, 'entry', entryId);
       const type = entry?.type ?? params.type;
-      return { entry, recent: type ? entriesTagged(view, entry?.childId ?? childId, type, RECENT_DAYS) : [] };
+      return { entry, recent: type ? recentEntries(view, entry?.childId ?? childId, type) : [] };
     },
     [entryId, params.type, childId],
   );

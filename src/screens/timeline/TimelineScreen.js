@@ -13,7 +13,7 @@ import { deleteWithUndo } from '../../context/deleteWithUndo.js';
 import { useFamily } from '../../context/FamilyContext';
 import { attempt } from '../../context/notices.js';
 import { useStored } from '../../context/useStored.js';
-import { instantOf, wallTime } from '../../rules/days.js';
+import { instantOf, shiftDate, wallTime } from '../../rules/days.js';
 import { describeEntry } from '../../rules/describe.js';
 import { mayEdit } from '../../rules/roles.js';
 import { ofType } from '../../rules/totals.js';
@@ -40,7 +40,14 @@ export const TimelineScreen = ({ navigation, route: { params } }) => {
     setFilter(ALL);
   }
   const date = pinnedDate ?? today;
-  const day = useStored((view) => dayOfCare(view, child.id, date, timeZone), [child.id, date, timeZone]);
+  const day = useStored(
+    (view) => {
+      // With the day before in memory, stepping back to it takes one frame.
+      dayOfCare(view, child.id, shiftDate(date, -1), timeZone);
+      return { key: `${child.id} ${date}`, ...dayOfCare(view, child.id, date, timeZone) };
+    },
+    [child.id, date, timeZone],
+  );
 
   const open = useCallback(({ id }) => navigation.navigate('Entry', { entryId: id }), [navigation]);
   const remove = useCallback((entry) => attempt(() => deleteWithUndo(entry, everyChild)), [everyChild]);
@@ -78,8 +85,9 @@ export const TimelineScreen = ({ navigation, route: { params } }) => {
     >
       <View role="list" aria-label="Entries" style={styles.fill}>
         <FlatList
+          key={`${day?.key} ${filter}`}
           data={entries}
-          initialNumToRender={8}
+          initialNumToRender={7}
           contentContainerStyle={[pageContent, styles.list]}
           ListHeaderComponent={
             day && <DaySummary day={day} filter={filter === ALL ? null : filter} now={now} />

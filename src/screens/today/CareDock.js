@@ -6,11 +6,11 @@ import { Label } from '../../components/Label';
 import { Tap } from '../../components/Tap';
 import { useIsCramped } from '../../components/useIsCramped.js';
 import { BAR_TEXT_SCALE, RADIUS, SIZE, SPACE } from '../../constants/theme.js';
-import { useNow } from '../../context/clock.js';
 import { useFamily } from '../../context/FamilyContext';
 import { themed, usePalette } from '../../context/LookContext';
 import { mayAdd } from '../../rules/roles.js';
 import { TRACKER, TRACKERS } from '../../rules/trackers.js';
+import { useCare } from './CareContext';
 import { oneTapsFor } from './oneTaps.js';
 import { useOneTap } from './useOneTap.js';
 
@@ -65,9 +65,10 @@ const QuickAdd = memo(function QuickAdd({ types }) {
 });
 
 /** The one-tap buttons and the quick-add bar, fixed at the foot of Today. */
-export const CareDock = ({ careOf }) => {
+export const CareDock = () => {
   const { me, child, prefs } = useFamily();
-  const [styles, now, cramped] = [useStyles(), useNow(), useIsCramped()];
+  const { careOf, now } = useCare();
+  const [styles, cramped] = [useStyles(), useIsCramped()];
   const buttonsOf = (one) => oneTapsFor(one, careOf(one), { me, prefs, now, cramped });
   const buttons = buttonsOf(child);
   const press = useOneTap(buttonsOf);

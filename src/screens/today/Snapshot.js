@@ -7,7 +7,10 @@ import { IconBadge } from '../../components/Icon';
 import { Label } from '../../components/Label';
 import { Sums } from '../../components/Sums';
 import { SPACE } from '../../constants/theme.js';
+import { useFamily } from '../../context/FamilyContext';
+import { snapshotCards } from '../../rules/snapshot.js';
 import { TRACKER } from '../../rules/trackers.js';
+import { useCare } from './CareContext';
 import { DueDose } from './DueDose';
 
 const MilkButton = () => {
@@ -44,22 +47,27 @@ const CareCard = ({ card: { type, title, value, lines, wide, sums, due } }) => (
 // A save changes one card, and the others are not drawn again.
 const SteadyCard = memo(CareCard, (a, b) => JSON.stringify(a.card) === JSON.stringify(b.card));
 
-export const Snapshot = ({ cards }) => (
-  <View role="region" aria-label="Snapshot" style={styles.grid}>
-    {cards.map((card) => (
-      <SteadyCard key={card.type} card={card} />
-    ))}
-    {!cards.length && (
-      <Fill>
-        <BlankCard
-          icon="cog-outline"
-          title="Every tracker is hidden"
-          hint="A parent can show them again in Settings."
-        />
-      </Fill>
-    )}
-  </View>
-);
+export const Snapshot = () => {
+  const { child, members, prefs, today } = useFamily();
+  const { careOf, stock, now } = useCare();
+  const cards = snapshotCards({ child, care: careOf(child), stock, members, today, prefs, now });
+  return (
+    <View role="region" aria-label="Snapshot" style={styles.grid}>
+      {cards.map((card) => (
+        <SteadyCard key={card.type} card={card} />
+      ))}
+      {!cards.length && (
+        <Fill>
+          <BlankCard
+            icon="cog-outline"
+            title="Every tracker is hidden"
+            hint="A parent can show them again in Settings."
+          />
+        </Fill>
+      )}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },

@@ -52,6 +52,9 @@ export const entriesWithAny = (view, childId, tags, days) => {
   return { entries: entries.sort(newestFirst), more: dates.length > days };
 };
 
+/** The entries of a type's latest seven days, from which a form suggests values. */
+export const recentEntries = (view, childId, type) => entriesTagged(view, childId, type, 7);
+
 export const latestEntry = (view, childId, tag) => entriesTagged(view, childId, tag, 1)[0] ?? null;
 
 /** The latest dose of each medicine, where that dose names a next one. */
