@@ -7,8 +7,14 @@ import { FamilyProvider } from './src/context/FamilyContext';
 import { LookProvider } from './src/context/LookContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 
+// A browser knows its insets only after a first frame, which the app need not wait for.
+const NO_INSETS = {
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
 const App = () => (
-  <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+  <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
     <LookProvider>
       <StatusBar style="auto" />
       <TroubleBoundary>

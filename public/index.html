@@ -9,6 +9,7 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="referrer" content="no-referrer" />
     <title>%WEB_TITLE%</title>
+    <script src="/head-start.js" async></script>
     <style>
       html,
       body,

@@ -36,46 +36,33 @@ export const FactRow = ({ label, detail, icon, hue }) => (
   </View>
 );
 
-export const CheckRow = ({ label, name = label, detail, value, onChange, disabled }) => {
+const ToggleRow = ({ label, name = label, value, onChange, ...rest }) => (
+  <Tap aria-label={name} aria-checked={value} style={styles.row} onPress={() => onChange(!value)} {...rest} />
+);
+
+export const CheckRow = ({ detail, ...row }) => {
   const palette = usePalette();
   return (
-    <Tap
-      role="checkbox"
-      aria-label={name}
-      aria-checked={value}
-      disabled={disabled}
-      style={styles.row}
-      onPress={() => onChange(!value)}
-    >
+    <ToggleRow role="checkbox" {...row}>
       <Icon
-        name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        color={value ? palette.blue.solid : palette.muted}
+        name={row.value ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        color={row.value ? palette.blue.solid : palette.muted}
         size={26}
       />
-      <Words label={label} detail={detail} />
-    </Tap>
+      <Words label={row.label} detail={detail} />
+    </ToggleRow>
   );
 };
 
 /** The whole row is the switch; the drawn one only shows its state. */
-export const SwitchRow = ({ label, value, onChange, disabled }) => {
-  const palette = usePalette();
-  return (
-    <Tap
-      role="switch"
-      aria-label={label}
-      aria-checked={value}
-      disabled={disabled}
-      style={styles.row}
-      onPress={() => onChange(!value)}
-    >
-      <Words label={label} />
-      <View aria-hidden inert style={styles.still}>
-        <Switch value={value} color={palette.blue.solid} />
-      </View>
-    </Tap>
-  );
-};
+export const SwitchRow = (row) => (
+  <ToggleRow role="switch" {...row}>
+    <Words label={row.label} />
+    <View aria-hidden inert style={styles.still}>
+      <Switch value={row.value} color={usePalette().blue.solid} />
+    </View>
+  </ToggleRow>
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },

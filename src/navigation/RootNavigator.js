@@ -7,16 +7,12 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { memo } from 'react';
 import { Platform, useColorScheme } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import { useFamily } from '../context/FamilyContext';
 import { useIsShared } from '../context/useSharing.js';
 import { StackChildGuard } from './ChildGuard';
 import { useBrowserBack } from './useBrowserBack';
 import { useInviteLinks } from './useInviteLinks.js';
 import { CHILD_ROUTES, FAMILY_ROUTES, SETUP_ROUTES } from './routes.js';
-
-// In a browser this takes the tabs that are out of sight out of the page.
-enableScreens();
 
 const Stack = createStackNavigator();
 const OPTIONS = {

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { useNavigationState } from '@react-navigation/native';
+import { Platform, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Label } from '../components/Label';
 import { Tap } from '../components/Tap';
@@ -22,11 +23,22 @@ const TABS = {
   Settings: { icon: 'cog-outline', load: () => PreferencesScreen, childless: true },
 };
 
-const guarded = ({ route, navigation, children }) => (
-  <TabChildGuard route={route} navigation={navigation}>
-    {children}
-  </TabChildGuard>
-);
+/** A browser would keep the other tabs in the page, where a keyboard or a screen reader could reach them. */
+const TabScene = ({ route, navigation, children }) => {
+  const styles = useStyles();
+  const chosen = useNavigationState(({ routes, index }) => routes[index].key === route.key);
+  return (
+    <View style={[styles.scene, !chosen && Platform.OS === 'web' && styles.away]}>
+      {TABS[route.name].childless ? (
+        children
+      ) : (
+        <TabChildGuard route={route} navigation={navigation}>
+          {children}
+        </TabChildGuard>
+      )}
+    </View>
+  );
+};
 
 const HaloBar = ({ state, navigation, insets }) => {
   const [styles, palette] = [useStyles(), usePalette()];
@@ -64,14 +76,20 @@ const HaloBar = ({ state, navigation, insets }) => {
 };
 
 export const TabsNavigator = () => (
-  <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <HaloBar {...props} />}>
-    {Object.entries(TABS).map(([name, { load, childless }]) => (
-      <Tabs.Screen key={name} name={name} getComponent={load} layout={childless ? undefined : guarded} />
+  <Tabs.Navigator
+    screenLayout={(props) => <TabScene {...props} />}
+    screenOptions={{ headerShown: false }}
+    tabBar={(props) => <HaloBar {...props} />}
+  >
+    {Object.entries(TABS).map(([name, { load }]) => (
+      <Tabs.Screen key={name} name={name} getComponent={load} />
     ))}
   </Tabs.Navigator>
 );
 
 const useStyles = themed((palette) => ({
+  scene: { flex: 1 },
+  away: { display: 'none' },
   bar: { backgroundColor: palette.surface, borderTopWidth: 1, borderColor: palette.line },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
   tab: { flex: 1, alignItems: 'center', paddingVertical: SPACE.xs },

@@ -88,7 +88,7 @@ const SETTLE = {
 const UNSAVED = { id: 'new', childId: 'new', authorId: 'new', source: 'home', updatedAt: toIso(1e12) };
 
 /** A message per field for an entry that is about to be saved; empty if it may be. */
-export const entryErrors = (entry, now, before) => ({
+const entryErrors = (entry, now, before) => ({
   ...timeErrors(entry, before, now),
   ...recordErrors('entry', { ...UNSAVED, ...entry }),
 });

@@ -6,10 +6,10 @@ import { ENTRY_TYPES, LONG_TEXT_MAX, SHORT_TEXT_MAX, TRACKERS, isQuantity } from
 import { rangeText } from './units.js';
 import { listed } from './wording.js';
 
-export const NAME_MAX = 60;
+const NAME_MAX = 60;
 export const STORY_MAX = 10_000;
 export const REPORT_MAX = 50_000;
-export const LIST_MAX = 500;
+const LIST_MAX = 500;
 const RECORD_MAX = 250_000;
 
 const needed = (label) => `${label} is needed.`;

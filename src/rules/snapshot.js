@@ -9,10 +9,10 @@ import { TRACKER, TRACKERS } from './trackers.js';
 import { quantityText } from './units.js';
 import { agoText, clockText, counted, dotted, durationText, momentText } from './wording.js';
 
-export const FEED_TYPES = ['bottle', 'nursing', 'food'];
+const FEED_TYPES = ['bottle', 'nursing', 'food'];
 
 /** The latest bottle or nursing. Food stands in when there was no milk feed in the last 24 hours. */
-export const lastFeed = ({ bottle, nursing, food }, now) => {
+const lastFeed = ({ bottle, nursing, food }, now) => {
   const [milk] = [bottle, nursing].filter(Boolean).sort(newestFirst);
   if (milk && toMs(now) - toMs(milk.startAt) <= DAY) return milk;
   return [milk, food].filter(Boolean).sort(newestFirst)[0] ?? null;

@@ -39,8 +39,8 @@ export const TRACKERS = [
     type: 'nursing', label: 'Nursing', plural: 'nursing', icon: 'mother-nurse', hue: 'coral', usual: true,
     fields: [
       choice('side', 'Side', [['L', 'Left'], ['R', 'Right'], ['both', 'Both']], { required: true, perChild: true }),
-      quantity('minutes', 'minutesLeft', 'Minutes left', 0, 1440, { perChild: true }),
-      quantity('minutes', 'minutesRight', 'Minutes right', 0, 1440, { perChild: true }),
+      quantity('minutes', 'minutesLeft', 'Left side', 0, 1440, { perChild: true }),
+      quantity('minutes', 'minutesRight', 'Right side', 0, 1440, { perChild: true }),
       choice('lastSide', 'Last side', [['L', 'Left'], ['R', 'Right']], { hidden: true }),
       instant('sideSince', 'Timer', { hidden: true }),
       NOTE,

@@ -1,9 +1,11 @@
+import { localDate } from '../rules/days.js';
 import { discardPlainFiles } from './device/files';
 import { loadFonts } from './device/fonts';
 import { keepOffline } from './device/offline';
 import { photoFiles } from './device/photoFiles';
 import { syncOnceShared } from './familySync.js';
 import { store } from './record.js';
+import { familyToday } from './store/care.js';
 import { abandonRestore, finishErasing } from './store/erase.js';
 import { KEYS, listShelf } from './store/layout.js';
 import { mendStore } from './store/mend.js';
@@ -45,6 +47,8 @@ export const launch = async () => {
   await openRecord(store);
   if (restoring) await store.write(abandonRestore).catch(() => {});
   await mend();
+  // With today's entries in memory, Today is drawn whole in the first frame.
+  await store.read((view) => familyToday(view, localDate(view.now)));
   await fonts;
   setTimeout(housekeeping, AFTER_FIRST_SCREEN, childId);
   return childId;

@@ -83,11 +83,11 @@ test('Reopen brings a nursing back whole after a switch to the other twin', asyn
   const page = await twins();
   await button(page, 'Log nursing').click();
   await radio(page, 'Right').click();
-  await field(page, 'Minutes right').fill('12');
+  await field(page, 'Right side').fill('12');
   await button(page, 'Back').click();
   await page.getByRole('radio', { name: /^Mia/ }).click();
   await button(page, 'Reopen').click();
-  assert.equal(await field(page, 'Minutes right').inputValue(), '12');
+  assert.equal(await field(page, 'Right side').inputValue(), '12');
   await button(page, 'Save').click();
   await sees(page, 'Leonardo: nursing saved, Right · 12 min');
 });
@@ -123,7 +123,7 @@ test('a refused save scrolls to the field that is wrong', async () => {
 
 test('on a small phone, the last side is named and a blocked story shows its way out', async () => {
   const page = await twins(SMALL);
-  await log(page, 'nursing', { Right: true, 'Minutes right': '10' });
+  await log(page, 'nursing', { Right: true, 'Right side': '10' });
   const side = button(page, 'Nurse right, last side').getByText(/right/i);
   assert.ok(await side.evaluate((text) => text.scrollWidth <= text.clientWidth));
   await button(page, 'Story').click();

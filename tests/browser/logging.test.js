@@ -52,7 +52,7 @@ test('every type is logged through the one form, and is all there after a reload
   const page = await start({ also });
   const typed = [
     ['bottle', { Amount: '120', Formula: true }, '120 ml · Formula'],
-    ['nursing', { 'Minutes left': '8', 'Minutes right': '11' }, 'Left 8 min · Right 11 min'],
+    ['nursing', { 'Left side': '8', 'Right side': '11' }, 'Left 8 min · Right 11 min'],
     ['pumping', { Amount: '90,5' }, '90.5 ml'],
     ['stored milk', { Amount: '60', Freezer: true }, '60 ml · Freezer'],
     ['food', { Food: 'Pasta', Amount: 'half' }, 'Pasta · half'],

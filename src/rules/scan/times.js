@@ -54,7 +54,7 @@ export const minutesIn = (text) => {
 const isCertain = ({ half, is24Hour }) => Boolean(half) || is24Hour;
 
 /** Minutes after midnight. With no am or pm, the time is taken to fall in a care day, from 6:00 to 17:59. */
-export const minuteOfDay = ({ hour, minute, half, is24Hour }) => {
+const minuteOfDay = ({ hour, minute, half, is24Hour }) => {
   if (is24Hour) return hour * 60 + minute;
   const isAfternoon = half ? half === 'p' : hour === 12 || hour < 6;
   return (hour % 12) * 60 + minute + (isAfternoon ? HALF_DAY : 0);

@@ -13,7 +13,7 @@ import { isPartOf, withSafeText, withoutText } from './draft/typed.js';
 import { createVoice } from './draft/voice.js';
 import { findConclusions } from './limit.js';
 
-export const EMPTY_DAY = 'Nothing recorded yet';
+const EMPTY_DAY = 'Nothing recorded yet';
 const ROOM_FOR_EDITS = 1000;
 
 /** The child's entries for the days that a story may look at, in an order that their contents decide. */

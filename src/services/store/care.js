@@ -4,7 +4,14 @@ import { Refusal } from '../../rules/Refusal.js';
 import { endSleep } from '../../rules/timers.js';
 import { ofType, wakingsIn } from '../../rules/totals.js';
 import { saveEntry } from './changes.js';
-import { dosesWithNext, entriesBetween, entriesTagged, latestEntry } from './queries.js';
+import {
+  dosesWithNext,
+  entriesBetween,
+  entriesTagged,
+  latestEntry,
+  milkStock,
+  visibleChildren,
+} from './queries.js';
 import { findRecord } from './shelves.js';
 
 /** A local day's entries, newest first, and the sleeps from the day before that ended in it. */
@@ -17,23 +24,29 @@ export const dayOfCare = (view, childId, date, timeZone) => {
   };
 };
 
-/** Running timers, and the latest entry of each of these types that the child's trackers show. */
-export const careStatus = (view, child, types) => ({
-  running: entriesTagged(view, child.id, 'running').filter(({ type }) =>
-    child.visibleTrackers.includes(type),
-  ),
-  latest: Object.fromEntries(
-    types
-      .filter((type) => child.visibleTrackers.includes(type))
-      .map((type) => [type, latestEntry(view, child.id, type)]),
-  ),
+/** The day so far, with the running timers, latest entries and next doses of the child's visible trackers. */
+export const careToday = (view, { id, visibleTrackers }, today, timeZone) => ({
+  ...dayOfCare(view, id, today, timeZone),
+  running: entriesTagged(view, id, 'running').filter(({ type }) => visibleTrackers.includes(type)),
+  latest: Object.fromEntries(visibleTrackers.map((type) => [type, latestEntry(view, id, type)])),
+  doses: visibleTrackers.includes('medication') ? dosesWithNext(view, id) : [],
 });
 
-export const careToday = (view, child, today, timeZone) => ({
-  ...dayOfCare(view, child.id, today, timeZone),
-  ...careStatus(view, child, child.visibleTrackers),
-  doses: child.visibleTrackers.includes('medication') ? dosesWithNext(view, child.id) : [],
-});
+/** All that Today shows: each child's day by id, and the one stock of milk. */
+export const familyToday = (view, today, timeZone) => {
+  const everyChild = visibleChildren(view);
+  const children = everyChild.filter(({ archived }) => !archived);
+  const keepsMilk = children.some(({ visibleTrackers }) => visibleTrackers.includes('milkStorage'));
+  return {
+    byChild: new Map(children.map((child) => [child.id, careToday(view, child, today, timeZone)])),
+    stock: keepsMilk
+      ? milkStock(
+          view,
+          everyChild.map(({ id }) => id),
+        )
+      : [],
+  };
+};
 
 /** Changes an entry as it is stored now, which another phone or tab may just have altered. */
 export const amendEntry = (view, id, amend) => {

@@ -100,12 +100,6 @@ export const finishErasing = async (store, photoFiles) => {
   for (const childId of await store.read(erasing)) await erase(store, photoFiles, childId);
 };
 
-/** Removes a child's records, drafts and photos from this phone alone. */
-export const eraseChild = async (store, photoFiles, childId) => {
-  await store.write((view) => markForErasing(view, childId));
-  await finishErasing(store, photoFiles);
-};
-
 /** Deletes a child for the whole family: only the child's tombstone stays, queued for the server. */
 export const deleteChild = async (store, photoFiles, childId) => {
   await store.write((view) => {

@@ -12,7 +12,7 @@ const isReady = (view) => {
 };
 
 /** Gives the phone a family and a parent of its own, so that every entry has an author from the start. */
-export const foundFamily = (view) => {
+const foundFamily = (view) => {
   if (isReady(view)) return;
   view.set(KEYS.format, { version: FORMAT_VERSION });
   if (currentMember(view)) return;

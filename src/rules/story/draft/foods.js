@@ -16,7 +16,7 @@ const NOT_EATEN =
   /^(0+ ?[a-z%]*|no)$|\b(none|nothing|refus\w+|declined|untouched|not|\w+n['’]?t (eat|want|touch|try))\b/i;
 
 /** "Pasta, peas and ham" gives three foods, and "mac and cheese" one. */
-export const foodsIn = (name) =>
+const foodsIn = (name) =>
   String(name ?? '')
     .replace(ONE_DISH, '$1\0$2')
     .split(BETWEEN_FOODS)

@@ -112,7 +112,7 @@ const notes = (day, voice) => {
     : '';
 };
 
-export const KEEPSAKES = { milestone: milestones, photo: photos };
+const KEEPSAKES = { milestone: milestones, photo: photos };
 
 export const keepsakeParagraphs = (day, voice) => {
   voice.startParagraph();
