@@ -1,5 +1,16 @@
 import { test } from 'node:test';
-import { addChild, assertAccessible, button, checkbox, field, log, onboard, sees, setUpPhones, tab } from '../support/browser.js';
+import {
+  addChild,
+  assertAccessible,
+  button,
+  checkbox,
+  field,
+  log,
+  onboard,
+  sees,
+  setUpPhones,
+  tab,
+} from '../support/browser.js';
 
 const openPhone = setUpPhones();
 

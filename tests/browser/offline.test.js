@@ -3,7 +3,18 @@ import { cpSync, mkdtempSync, readFileSync, readdirSync, rmSync, writeFileSync }
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
-import { button, counts, entryRows, field, log, onboard, sees, setUpPhones, snapshot, tab } from '../support/browser.js';
+import {
+  button,
+  counts,
+  entryRows,
+  field,
+  log,
+  onboard,
+  sees,
+  setUpPhones,
+  snapshot,
+  tab,
+} from '../support/browser.js';
 
 // A copy of the build, so that a test can publish a new version of it.
 const webRoot = mkdtempSync(join(tmpdir(), 'care-web-'));
@@ -65,12 +76,16 @@ test('a new version is picked up, with the record as it was', async () => {
   await button(page, 'Wet diaper').click();
   await sees(snapshot(page), '1 wet');
   const publish = (name, from, to) => {
-    readdirSync(webRoot).filter((file) => file.startsWith(`${name}.`)).forEach((file) => rmSync(join(webRoot, file)));
+    readdirSync(webRoot)
+      .filter((file) => file.startsWith(`${name}.`))
+      .forEach((file) => rmSync(join(webRoot, file)));
     writeFileSync(join(webRoot, name), readFileSync(join(webRoot, name), 'utf8').replace(from, to));
   };
   publish('index.html', '<title>', '<title>Next ');
   publish('sw.js', /"index.html",revision:"/, '$&next');
-  await page.addInitScript(() => navigator.serviceWorker.addEventListener('controllerchange', () => (window.updated = true)));
+  await page.addInitScript(() =>
+    navigator.serviceWorker.addEventListener('controllerchange', () => (window.updated = true)),
+  );
   await page.reload();
   await page.waitForFunction(() => window.updated);
   await page.reload();

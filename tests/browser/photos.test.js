@@ -1,7 +1,18 @@
 import assert from 'node:assert/strict';
 import { createDecipheriv } from 'node:crypto';
 import { test } from 'node:test';
-import { button, chooseFile, entryRows, field, onboard, sees, setUpPhones, snapshot, storedIn, tab } from '../support/browser.js';
+import {
+  button,
+  chooseFile,
+  entryRows,
+  field,
+  onboard,
+  sees,
+  setUpPhones,
+  snapshot,
+  storedIn,
+  tab,
+} from '../support/browser.js';
 import { drawJpeg } from '../support/pictures.js';
 
 const openPhone = setUpPhones();
@@ -22,18 +33,23 @@ const addPhoto = async () => {
   return page;
 };
 
-const storedPhotos = async (page) => Object.values(await storedIn(page, 'care-photos')).map((bytes) => Buffer.from(bytes));
+const storedPhotos = async (page) =>
+  Object.values(await storedIn(page, 'care-photos')).map((bytes) => Buffer.from(bytes));
 
 test('acceptance 10: a stored photo is not a readable image', async () => {
   const page = await addPhoto();
   const [sealed, ...others] = await storedPhotos(page);
   assert.deepEqual(others, []);
   assert.equal(sealed.includes('JFIF'), false);
-  await assert.rejects(page.evaluate((bytes) => createImageBitmap(new Blob([Uint8Array.from(bytes)])), [...sealed]));
+  await assert.rejects(
+    page.evaluate((bytes) => createImageBitmap(new Blob([Uint8Array.from(bytes)])), [...sealed]),
+  );
   assert.doesNotMatch(JSON.stringify(await storedIn(page, 'care-record')), /data:image|blob:|\/9j\//);
 
   const key = Buffer.from((await storedIn(page, 'care-keys')).photoKey, 'hex');
-  const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(1, 13)).setAuthTag(sealed.subarray(-16));
+  const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(1, 13)).setAuthTag(
+    sealed.subarray(-16),
+  );
   const jpeg = Buffer.concat([decipher.update(sealed.subarray(13, -16)), decipher.final()]);
   assert.deepEqual([jpeg.includes('JFIF'), jpeg.includes('GPS 51')], [true, false]);
 
@@ -61,6 +77,10 @@ test('a file that is no picture gets a message, and nothing is saved without one
   const page = await openForm();
   await button(page, 'Save').click();
   await sees(page, 'Take or choose a photo.');
-  await chooseFile(page, 'Photo library', { name: 'a.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('hello') });
+  await chooseFile(page, 'Photo library', {
+    name: 'a.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from('hello'),
+  });
   await sees(page, 'not a picture');
 });

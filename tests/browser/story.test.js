@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  addChild,
   button,
   counts,
   entryRows,
   field,
   log,
   onboard,
+  radio,
   sees,
   setUpPhones,
   tab,
@@ -123,4 +125,18 @@ test('before 4 am an empty day cannot be approved, and yesterday’s story is of
   await sees(page, /120 ml bottle/);
   await rewrite(page, 'word '.repeat(2001));
   await sees(page, 'A story can be 10000 characters at most.');
+});
+
+test('twins each have their own story and their own edit', async () => {
+  const page = await onboard(await openPhone());
+  await log(page, 'bottle', { Amount: '120' });
+  await addChild(page, 'Leo');
+  await log(page, 'bottle', { Amount: '90' });
+  await button(page, 'Story').click();
+  await rewrite(page, 'All about Leo.');
+  await radio(page, 'Mia').click();
+  await sees(page, /120 ml bottle/);
+  await counts(field(page, 'Story text'), 0);
+  await radio(page, 'Leo').click();
+  await sees(page, 'All about Leo.');
 });

@@ -16,7 +16,13 @@ import { addChild, memoryStorage, openStore } from '../support/memoryStore.js';
 
 const prefs = { units: 'metric', timeZone: 'Europe/Madrid', hour12: false, locale: 'en-GB' };
 const at = (wall) => instantOf(`2027-${wall}`, prefs.timeZone);
-const entry = (type, start, end, data = {}) => ({ childId: 'mia', type, startAt: at(start), endAt: end && at(end), data });
+const entry = (type, start, end, data = {}) => ({
+  childId: 'mia',
+  type,
+  startAt: at(start),
+  endAt: end && at(end),
+  data,
+});
 const totalsOn = (date, entries) => dayTotals(entriesOfDay(entries, 'mia', `2027-${date}`, prefs.timeZone));
 
 const typeInto = (type, typed, units = 'metric', now = at('05-04T08:00')) => {
@@ -26,7 +32,10 @@ const typeInto = (type, typed, units = 'metric', now = at('05-04T08:00')) => {
 
 const cardsAt = async (now, entries) => {
   const store = await openStore();
-  const child = await addChild(store, { id: 'mia', visibleTrackers: ['bottle', 'nursing', 'food', 'pumping', 'sleep'] });
+  const child = await addChild(store, {
+    id: 'mia',
+    visibleTrackers: ['bottle', 'nursing', 'food', 'pumping', 'sleep'],
+  });
   await store.write((view) => entries.forEach((one) => saveEntry(view, one)));
   const today = `2027-${now.slice(0, 5)}`;
   const care = await store.read((view) => careToday(view, child, today, prefs.timeZone));
@@ -41,10 +50,19 @@ test('field case 1: a night across the end of summer time is as long as it reall
 
 test('field case 2: in the repeated hour, order follows the instant and an untouched time is kept', () => {
   const diaper = { id: 'a', type: 'diaper', startAt: '2027-11-07T07:40:00.000Z' };
-  const bottle = { id: 'b', type: 'bottle', childId: 'mia', startAt: '2027-11-07T08:10:00.000Z', data: { amountMl: 90 } };
+  const bottle = {
+    id: 'b',
+    type: 'bottle',
+    childId: 'mia',
+    startAt: '2027-11-07T08:10:00.000Z',
+    data: { amountMl: 90 },
+  };
   assert.equal([diaper, bottle].sort(newestFirst)[0], bottle);
   assert.equal(clockText(bottle.startAt, { timeZone: 'America/Denver' }), '01:10');
-  const saved = readEntryForm(bottle, formValues(bottle, 'metric'), { units: 'metric', now: '2027-11-07T09:00:00Z' });
+  const saved = readEntryForm(bottle, formValues(bottle, 'metric'), {
+    units: 'metric',
+    now: '2027-11-07T09:00:00Z',
+  });
   assert.deepEqual(saved, { entry: { ...bottle, endAt: null }, errors: {} });
 });
 
@@ -64,7 +82,9 @@ test('field case 4: nursing across midnight is one feed on its first day', () =>
 });
 
 test('field case 5: time since nursing is counted from its start, and says so', async () => {
-  const card = (await cardsAt('05-04T11:00', [entry('nursing', '05-04T09:10', '05-04T09:45', { side: 'R' })]))['Last feed'];
+  const card = (
+    await cardsAt('05-04T11:00', [entry('nursing', '05-04T09:10', '05-04T09:45', { side: 'R' })])
+  )['Last feed'];
   assert.equal(card.value, '1 h 50 min ago');
   assert.match(card.lines.join(), /counted from the start/);
 });
@@ -82,7 +102,10 @@ test('field case 6: food and pumping are not the last feed, until a day passes w
 });
 
 test('field case 7: overlapping naps are both kept and count once', async () => {
-  const naps = [entry('sleep', '05-04T12:15', '05-04T13:30'), { ...entry('sleep', '05-04T12:40', '05-04T14:00'), source: 'daycare' }];
+  const naps = [
+    entry('sleep', '05-04T12:15', '05-04T13:30'),
+    { ...entry('sleep', '05-04T12:40', '05-04T14:00'), source: 'daycare' },
+  ];
   assert.equal(totalsOn('05-04', naps).sleepMinutes, 105);
   assert.equal((await cardsAt('05-04T15:00', naps)).Sleep.value, '1 h 45 min');
 });
@@ -101,22 +124,33 @@ test('field case 8: a nursing timer keeps both sides through a restart', async (
 test('field case 9: one hour ahead saves and reads "just now"; a minute more is refused', () => {
   assert.deepEqual(typeInto('diaper', { startAt: at('05-04T09:00') }).errors, {});
   assert.equal(agoText(at('05-04T09:00'), at('05-04T08:00')), 'just now');
-  assert.match(typeInto('diaper', { startAt: at('05-04T09:01') }).errors.startAt, /more than 1 hour in the future/);
+  assert.match(
+    typeInto('diaper', { startAt: at('05-04T09:01') }).errors.startAt,
+    /more than 1 hour in the future/,
+  );
 });
 
 test('field case 11: ounces add up cleanly, and their range is given in ounces', () => {
   const bottle = (amountMl) => typeInto('bottle', { amountMl }, 'imperial');
-  assert.equal(quantityText('volume', volumeOf([bottle('1.1').entry, bottle('2.2').entry]), 'imperial'), '3.3 oz');
+  assert.equal(
+    quantityText('volume', volumeOf([bottle('1.1').entry, bottle('2.2').entry]), 'imperial'),
+    '3.3 oz',
+  );
   assert.deepEqual(bottle('16.9').errors, {});
   assert.deepEqual(bottle('17').errors, { amountMl: 'Amount must be between 0 and 16.9 oz.' });
 });
 
 test('field case 12: pounds and ounces', () => {
-  for (const weightKg of [['7', '11'], ['7 lb 11 oz', '']]) {
+  for (const weightKg of [
+    ['7', '11'],
+    ['7 lb 11 oz', ''],
+  ]) {
     assert.equal(typeInto('measurement', { weightKg }, 'imperial').entry.data.weightKg.toFixed(3), '3.487');
   }
   assert.equal(quantityText('weight', 3.62, 'imperial'), '8 lb 0 oz');
-  assert.deepEqual(typeInto('measurement', { weightKg: '2740' }).errors, { weightKg: 'Weight must be between 0.3 and 80 kg.' });
+  assert.deepEqual(typeInto('measurement', { weightKg: '2740' }).errors, {
+    weightKg: 'Weight must be between 0.3 and 80 kg.',
+  });
 });
 
 test('field case 13: a decimal comma', () => {

@@ -1,9 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { HOUR, dayRange, localDate, newestFirst, toIso } from '../../src/rules/days.js';
 import { deleteRecord, saveEntry, writeUndoably } from '../../src/services/store/changes.js';
-import { dosesWithNext, entriesBetween, entriesTagged, latestEntry, milkStock } from '../../src/services/store/queries.js';
+import {
+  dosesWithNext,
+  entriesBetween,
+  entriesTagged,
+  latestEntry,
+  milkStock,
+} from '../../src/services/store/queries.js';
 import { findStored } from '../../src/services/store/shelves.js';
 import { addChild, memoryStorage, openStore, queuedIds } from '../support/memoryStore.js';
 
@@ -15,7 +21,10 @@ const KINDS = [
   (on) => ({ type: 'bottle', data: { amountMl: on ? 90 : 120 } }),
   (on, start) => ({ type: 'sleep', endAt: on ? null : toIso(start + HOUR) }),
   (on) => ({ type: 'milkStorage', data: { amountMl: 90, location: 'freezer', used: !on } }),
-  (on, start) => ({ type: 'medication', data: { name: on ? 'Iron' : ' iron', nextDueAt: on ? toIso(start + HOUR) : null } }),
+  (on, start) => ({
+    type: 'medication',
+    data: { name: on ? 'Iron' : ' iron', nextDueAt: on ? toIso(start + HOUR) : null },
+  }),
 ];
 
 const steps = fc.array(
@@ -23,7 +32,10 @@ const steps = fc.array(
     action: fc.constantFrom('save', 'save', 'save', 'delete', 'restart'),
     slot: fc.integer({ min: 0, max: 23 }),
     // Four days across the end of a month and a year, and sometimes a year before.
-    hour: fc.oneof({ weight: 5, arbitrary: fc.integer({ min: -48, max: 48 }) }, { weight: 1, arbitrary: fc.constant(-9000) }),
+    hour: fc.oneof(
+      { weight: 5, arbitrary: fc.integer({ min: -48, max: 48 }) },
+      { weight: 1, arbitrary: fc.constant(-9000) },
+    ),
     on: fc.boolean(),
     undone: fc.constantFrom(false, false, false, true),
   }),
@@ -47,8 +59,16 @@ const compare = async (store, model, childId) => {
     days: dates.map((date) => ids(all.filter(({ startAt }) => localDate(startAt, ZONE) === date))),
     bottle: ids(of('bottle').slice(0, 1)),
     running: ids(of('sleep').filter(({ endAt }) => !endAt)),
-    stock: ids(of('milkStorage').filter(({ data }) => !data.used).reverse()),
-    due: ids(of('medication').slice(0, 1).filter(({ data }) => data.nextDueAt)),
+    stock: ids(
+      of('milkStorage')
+        .filter(({ data }) => !data.used)
+        .reverse(),
+    ),
+    due: ids(
+      of('medication')
+        .slice(0, 1)
+        .filter(({ data }) => data.nextDueAt),
+    ),
   });
 };
 
@@ -60,11 +80,16 @@ test('random adds, edits, moves across days, deletes, undos and restarts match a
     const model = new Map();
     const touched = new Set();
     for (const { action, slot, hour, on, undone } of script) {
-      const [id, childId, start] = [`e${slot}`, CHILDREN[(slot >> 2) % 2], Date.UTC(2027, 0, 1) + hour * HOUR];
+      const [id, childId, start] = [
+        `e${slot}`,
+        CHILDREN[(slot >> 2) % 2],
+        Date.UTC(2027, 0, 1) + hour * HOUR,
+      ];
       const entry = { id, childId, startAt: toIso(start), ...KINDS[slot % 4](on, start) };
       if (action === 'restart') store = await openStore(storage);
       else {
-        const change = (view) => (action === 'save' ? saveEntry(view, entry) : deleteRecord(view, 'entry', id));
+        const change = (view) =>
+          action === 'save' ? saveEntry(view, entry) : deleteRecord(view, 'entry', id);
         const { undo } = await writeUndoably(store, change);
         if (action === 'save') touched.add(id);
         if (undone) await undo();

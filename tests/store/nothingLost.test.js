@@ -3,17 +3,31 @@ import { test } from 'node:test';
 import { DAY, dayRange, toIso, toMs } from '../../src/rules/days.js';
 import { careToday } from '../../src/services/store/care.js';
 import { saveEntry } from '../../src/services/store/changes.js';
-import { KEYS, calendarKey, entryShelf, listShelf, locatorKey, queuePageKey } from '../../src/services/store/layout.js';
+import {
+  KEYS,
+  calendarKey,
+  entryShelf,
+  listShelf,
+  locatorKey,
+  queuePageKey,
+} from '../../src/services/store/layout.js';
 import { damageReports, mendStore } from '../../src/services/store/mend.js';
 import { entriesBetween, latestEntry, visibleChildren } from '../../src/services/store/queries.js';
 import { findRecord } from '../../src/services/store/shelves.js';
 import { addChild, memoryStorage, openStore, queuedIds } from '../support/memoryStore.js';
 
 const DATE = '2027-05-04';
-const bottle = (amountMl, startAt = `${DATE}T10:00:00Z`) => ({ childId: 'mia', type: 'bottle', startAt, data: { amountMl } });
+const bottle = (amountMl, startAt = `${DATE}T10:00:00Z`) => ({
+  childId: 'mia',
+  type: 'bottle',
+  startAt,
+  data: { amountMl },
+});
 const save = (store, entry) => store.write((view) => saveEntry(view, entry));
 const amounts = async (store) =>
-  (await store.read((view) => entriesBetween(view, 'mia', dayRange(DATE, 'UTC', '2027-05-05')))).map(({ data }) => data.amountMl).sort((a, b) => a - b);
+  (await store.read((view) => entriesBetween(view, 'mia', dayRange(DATE, 'UTC', '2027-05-05'))))
+    .map(({ data }) => data.amountMl)
+    .sort((a, b) => a - b);
 
 const withOneBottle = async () => {
   const storage = memoryStorage();
@@ -29,11 +43,15 @@ test('a write that fails at any step is stored whole with its queue item, or not
     const store = await openStore(storage);
     let calls = 0;
     storage.before = () => assert.notEqual((calls += 1), step);
-    const change = (view) => [saveEntry(view, { ...first, startAt: '2027-05-05T10:00:00Z' }), saveEntry(view, { ...bottle(90), id: 'second' })];
+    const change = (view) => [
+      saveEntry(view, { ...first, startAt: '2027-05-05T10:00:00Z' }),
+      saveEntry(view, { ...bottle(90), id: 'second' }),
+    ];
     const saved = await store.write(change).then(Boolean, () => false);
     storage.before = () => {};
     failures += !saved;
-    for (const opened of [store, await openStore(storage)]) assert.deepEqual(await amounts(opened), saved ? [60, 90] : [60]);
+    for (const opened of [store, await openStore(storage)])
+      assert.deepEqual(await amounts(opened), saved ? [60, 90] : [60]);
     assert.equal(queuedIds(storage).includes('second'), saved);
   }
   assert.ok(failures >= 3 && failures < 6);
@@ -67,7 +85,10 @@ for (const raw of ['[{"id":"cut off', '7', '{}', '[null]', '[{"id":"no data"}]']
     const store = await openStore(storage);
     await save(store, bottle(90));
     const reports = await store.read(damageReports);
-    assert.deepEqual(reports.map(({ copy }) => JSON.parse(storage.values.get(copy))), [{ key, raw }]);
+    assert.deepEqual(
+      reports.map(({ copy }) => JSON.parse(storage.values.get(copy))),
+      [{ key, raw }],
+    );
     assert.deepEqual(await amounts(await openStore(storage)), [90]);
   });
 }
@@ -83,7 +104,14 @@ test('a damaged day does not hide the last feed before it', async () => {
 });
 
 test('a damaged index, child list or queue is built again from the records', async () => {
-  const keysOf = ({ id }) => [calendarKey('mia'), locatorKey('entry', id), listShelf('child'), KEYS.queue, queuePageKey(0), KEYS.self];
+  const keysOf = ({ id }) => [
+    calendarKey('mia'),
+    locatorKey('entry', id),
+    listShelf('child'),
+    KEYS.queue,
+    queuePageKey(0),
+    KEYS.self,
+  ];
   for (const index of keysOf({}).keys()) {
     const { storage, first } = await withOneBottle();
     const key = keysOf(first)[index];
@@ -91,7 +119,11 @@ test('a damaged index, child list or queue is built again from the records', asy
     const store = await openStore(storage);
     await store.read((view) => view.get(key));
     await mendStore(store);
-    const found = await store.read((view) => [visibleChildren(view)[0].name, latestEntry(view, 'mia', 'bottle'), findRecord(view, 'entry', first.id)]);
+    const found = await store.read((view) => [
+      visibleChildren(view)[0].name,
+      latestEntry(view, 'mia', 'bottle'),
+      findRecord(view, 'entry', first.id),
+    ]);
     assert.deepEqual(found, ['Mia', first, first], key);
     assert.deepEqual(new Set(queuedIds(storage)), new Set(['mia', first.id]), key);
   }
@@ -119,7 +151,8 @@ test('opening Today and saving touch the same keys after a year as after two mon
     const { storage, store } = await withOneBottle();
     for (let day = 1; day < days; day += 1) await save(store, bottle(90, toIso(toMs(DATE) - day * DAY)));
     let keys = 0;
-    storage.before = (call, argument) => (keys += call === 'getAllKeys' ? Infinity : Object.keys(argument).length);
+    storage.before = (call, argument) =>
+      (keys += call === 'getAllKeys' ? Infinity : Object.keys(argument).length);
     const reopened = await openStore(storage);
     await reopened.read((view) => visibleChildren(view).map((child) => careToday(view, child, DATE, 'UTC')));
     await save(reopened, bottle(120));

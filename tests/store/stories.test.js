@@ -38,7 +38,10 @@ test('the approve action itself refuses a conclusion, an empty day, bad lengths 
   await assert.rejects(run(approveStory, 'We went out. Probably an ear infection.'), {
     details: { conclusions: [{ sentence: 'Probably an ear infection.', kind: 'diagnosis' }] },
   });
-  await assert.rejects(store.write((view) => approveStory(view, { ...page, date: '2027-05-03' }, 'Hello.')), /Nothing is recorded/);
+  await assert.rejects(
+    store.write((view) => approveStory(view, { ...page, date: '2027-05-03' }, 'Hello.')),
+    /Nothing is recorded/,
+  );
   await assert.rejects(run(approveStory, ' '), /needed/);
   await assert.rejects(run(approveStory, 'la '.repeat(4000)), /10000 characters at most/);
   await store.write((view) => placeRecord(view, 'member', { ...currentMember(view), role: 'caregiver' }));
@@ -58,7 +61,12 @@ test('an edit survives a restart and new entries, which only mark it as outdated
 
 test('a moved sentence is kept word for word on the story’s own day', async () => {
   const { store, run } = await aDay();
-  const rest = await run(moveToObservation, 'We went out. She has a fever. Then a bath.', 'She has a fever.', 'UTC');
+  const rest = await run(
+    moveToObservation,
+    'We went out. She has a fever. Then a bath.',
+    'She has a fever.',
+    'UTC',
+  );
   assert.equal(rest, 'We went out. Then a bath.');
   const { startAt, data } = await store.read((view) => latestEntry(view, 'mia', 'healthObs'));
   assert.deepEqual([startAt.slice(0, 10), data.text], [page.date, 'She has a fever.']);

@@ -43,4 +43,6 @@ export const addChild = (store, child = {}) =>
 
 /** The record id of each item in the stored sync queue. */
 export const queuedIds = ({ values }) =>
-  [...values].filter(([key]) => key.startsWith('queue/')).flatMap(([, page]) => (JSON.parse(page) ?? []).map(({ recordId }) => recordId));
+  [...values]
+    .filter(([key]) => key.startsWith('queue/'))
+    .flatMap(([, page]) => (JSON.parse(page) ?? []).map(({ recordId }) => recordId));

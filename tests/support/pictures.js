@@ -15,5 +15,9 @@ export const drawJpeg = async (page, { width = 2400, height = 1800, secret = 'GP
   const jpeg = Buffer.from(base64, 'base64');
   const exif = Buffer.from(`Exif\0\0${secret}`);
   const marker = Buffer.from([0xff, 0xe1, 0, exif.length + 2]);
-  return { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: Buffer.concat([jpeg.subarray(0, 2), marker, exif, jpeg.subarray(2)]) };
+  return {
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.concat([jpeg.subarray(0, 2), marker, exif, jpeg.subarray(2)]),
+  };
 };

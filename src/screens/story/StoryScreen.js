@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button, RoundButton } from '../../components/Button';
+import { ChildSwitcher } from '../../components/ChildSwitcher';
 import { Choices } from '../../components/Choices';
 import { DayStepper } from '../../components/DayStepper';
 import { useIsCramped } from '../../components/useIsCramped.js';
@@ -26,6 +27,7 @@ export const StoryScreen = ({ navigation, route: { params } }) => {
 
   const chooser = (
     <>
+      <ChildSwitcher />
       <DayStepper date={date} onChange={setDate} />
       {isNight && (
         <Button

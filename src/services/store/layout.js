@@ -56,5 +56,7 @@ const isEntry = ({ type, startAt, data }) => TRACKER[type] && !Number.isNaN(Date
 export const looksSound = (key, value) => {
   const { area, entity } = parseKey(key);
   if (value === null || area !== 'shelf') return typeof value === 'object';
-  return Array.isArray(value) && value.every((record) => record?.id && (entity !== 'entry' || isEntry(record)));
+  return (
+    Array.isArray(value) && value.every((record) => record?.id && (entity !== 'entry' || isEntry(record)))
+  );
 };
