@@ -100,7 +100,7 @@ export const TRACKERS = [
     fields: [
       line('name', 'Medicine', NEEDED),
       line('dose', 'Dose', { perChild: true }),
-      instant('nextDueAt', 'Next dose due', { hint: 'Leave empty, and Today will not list this medicine as due.' }),
+      instant('nextDueAt', 'Next dose due', { hint: 'With a time here, Today lists it from that day on.' }),
       NOTE,
     ],
   },

@@ -44,7 +44,7 @@ for (const [name, rewrite] of Object.entries(REWRITES)) {
   });
 }
 
-test('a sleep may cross midnight, and a nap may cross noon', () => {
+test('field case 18: a sleep may cross midnight, and a nap may cross noon', () => {
   const [nap, night] = parse('Sleep 23:20-00:50\nNap 12:45-2:10');
   assert.equal(minutesBetween(nap.startAt, nap.endAt), 85);
   assert.equal(minutesBetween(night.startAt, night.endAt), 90);

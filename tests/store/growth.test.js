@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { templatesIn, tickEntry } from '../../src/rules/milestones.js';
 import { deleteRecord, saveEntry, saveRecord, writeUndoably } from '../../src/services/store/changes.js';
-import { deleteChild } from '../../src/services/store/erase.js';
+import { finishErasing, markForErasing } from '../../src/services/store/erase.js';
 import { measurementsKey } from '../../src/services/store/layout.js';
 import { measurementsOf } from '../../src/services/store/measurements.js';
 import { mendStore } from '../../src/services/store/mend.js';
@@ -32,7 +32,8 @@ test('the measurement list follows its entries, is rebuilt after damage and is e
   await mendStore(store);
   assert.deepEqual(await weights(), [6, 7]);
 
-  await deleteChild(store, { remove: async () => {} }, childId);
+  await store.write((view) => markForErasing(view, childId));
+  await finishErasing(store, { remove: async () => {} });
   assert.deepEqual(
     [...storage.values.keys()].filter((key) => key.includes(childId)),
     [],

@@ -66,7 +66,7 @@ test('a nap ended on two phones is one nap, with the later end', async (t) => {
     );
 });
 
-test('a push whose reply is lost makes one entry', async (t) => {
+test('field case 20: a push whose reply is lost makes one entry', async (t) => {
   const { host, owner, mia, add } = await sharedFamily(t);
   await owner.log({ childId: mia.id });
   host.failure = on('/sync/push', 'lostReply');

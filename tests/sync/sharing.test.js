@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { deleteRecord } from '../../src/services/store/changes.js';
-import { deleteChild, finishErasing } from '../../src/services/store/erase.js';
+import { deleteChild, finishErasing, markForErasing } from '../../src/services/store/erase.js';
 import { draftKey } from '../../src/services/store/layout.js';
 import { isOwner } from '../../src/services/sync/link.js';
 import { addChild } from '../support/memoryStore.js';
@@ -122,7 +122,8 @@ test('an erase cut off at any write finishes at the next launch', async () => {
     const ids = await fill(phone, child.id);
     let left = writes;
     phone.storage.before = (name) => assert.ok(name !== 'setMany' || left-- > 0);
-    cutOff = await deleteChild(phone.store, phone.photoFiles, child.id).then(
+    await phone.store.write((view) => markForErasing(view, child.id));
+    cutOff = await finishErasing(phone.store, phone.photoFiles).then(
       () => false,
       () => true,
     );
@@ -130,11 +131,7 @@ test('an erase cut off at any write finishes at the next launch', async () => {
     phone.storage.before = (name) => calls.push(name);
     await phone.restart();
     await finishErasing(phone.store, phone.photoFiles);
-    assert.deepEqual(traces(phone, ids), []);
-    assert.deepEqual(
-      traces(phone, [child.id]).filter((key) => !key.startsWith('queue/')),
-      [`id/child/${child.id}`],
-    );
+    assert.deepEqual(traces(phone, [child.id, ...ids]), []);
     assert.equal(calls.includes('getAllKeys'), cutOff);
   }
 });
