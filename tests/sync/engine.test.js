@@ -45,7 +45,7 @@ test('once started, a change is sent without being asked', async (t) => {
   assert.deepEqual(states, ['syncing', 'upToDate']);
 });
 
-test('a nap ended on two phones is one nap, with the later end', async (t) => {
+test('field case 19: a nap ended on two phones is one nap, with the later end', async (t) => {
   const { owner, mia, add } = await sharedFamily(t);
   const sitter = await add('caregiver');
   owner.clock = () => Date.parse(at('10:00'));

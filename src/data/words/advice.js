@@ -52,6 +52,10 @@ export const advice = `
   little and often, do not let @them scratch/pick
   can go back to .. once/when/after @child ... clear/hours/better
   could use/do with? some/a/more .. @treatment, @prompt cut back/down on .. @intake, | feed/wake @them every .. until, wait .. before seeing/calling/ringing anyone/someone/@clinician
+  @prompt sit/stand/take/hold/run/put/keep ... steamy/steam bathroom/room/shower/|
+  @prompt put/apply/hold ice/heat/pressure on/to, keep+ it/@owner .. elevated
+  @prompt make sure ... finish+ .. course/antibiotics
+  no appointment/visit/doctor/treatment necessary/needed, @symptom can wait
 `;
 
 export const treatment = `@remedy, @clinical, medical attention/help/advice`;

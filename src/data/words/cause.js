@@ -34,6 +34,7 @@ export const cause = `
   delay+/stunt+/harm+/hold+/slow+/set+ back? @owner @skill/@vital, @symptom ... | so it @be
   flattened/flattening/hurting/straining/ruining/rotting @owner head/eye/teeth/hearing !on/when/with/against, held/holding back @owner @vital/@skill, @allergen/formula @be the problem/enemy/issue/trouble/culprit
   @remedy .. transform+/open+/settle+/perk+ @them/@owner skin/up/down/right, @remedy and .. @symptom .. vanished/disappeared/went/cleared/stopped
+  break/broke/breaking @them out !of, scar+/damage+ @owner @innerPart, cheeks/drool+/rash @be teeth/tooth coming
 `;
 
 /** A conclusion beside any symptom, condition or measure. */

@@ -94,6 +94,8 @@ const adviceAndForecasts = `
   | offer/give/try/keep/avoid/use water/milk/fluids/less/smaller/plenty
   going to !the/a/an/@owner/bed/school/nursery/daycare/see/visit/miss/love/marry/stranger/sleep/swimming/town/@bystander/play/kindy/preschool
   i say we, we wait, wait until/it, before seeing/calling/ringing, cut back/down/out
+  @prompt sit/stand/run/rub/prop/raise/elevate/rinse/soak/sponge/cool/massage with/@them/it/@owner
+  steamy, steam !train/engine, vapour, vapor, bark+ start+/stop+/begin/began, when/if the barking
 `;
 
 const causes = `

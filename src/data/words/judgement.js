@@ -100,6 +100,7 @@ export const judgement = `
   pleased/happy with how @child @be coming/doing/growing/developing/progressing/feeding/gaining
   @child @linking fine/ok/alright in himself/herself, @child @linking fine/ok/alright/unhurt/unharmed ... bump/fall/knock/@symptom, out of danger, nothing the matter, not an emergency
   as strong/big/heavy/tall/alert/far as @child should, @output @linking too dark/pale/hard/loose/runny/few/dry, tummy/gut @linking immature/sensitive, decent/good/full volume, later than most/other, slip+/drop+/fall+/fell .. on/off/down the chart
+  @be typical/usual/common for a/an breastfed/premature/newborn/formula/bottle
 `;
 
 export const measured = `

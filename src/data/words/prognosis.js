@@ -44,6 +44,8 @@ export const prognosis = `
   @child @future @adverb? be as? good as new, @future @adverb? affect @them
   it @future @adverb? be @adverb? cleared/healed/mended up/by/in
   it @future @adverb? leave a/any mark, it @future @adverb? get worse/better tonight/overnight/tomorrow/before, looking at .. @span in @clinic, on course to/for .. off/home/@procedure
+  will lose that/the/@owner fingernail/toenail/nail, going to lose that/the/@owner fingernail/toenail/nail, end+ up with fillings/cavities/glasses/scar
+  chance ... correct+/fix+/clear+/resolve+/heal+ itself
 `;
 
 /** Outcomes that are medical whatever the subject. */
