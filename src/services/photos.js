@@ -2,20 +2,13 @@
 import { photoFiles } from './device/photoFiles';
 import { secrets } from './device/secrets';
 import { familySync } from './familySync.js';
+import { photoKeyOf } from './photoKey.js';
 import { store } from './record.js';
 import { randomHex, seal, unseal } from './seal.js';
 import { SECRETS } from './secretNames.js';
 import { isShared } from './store/queries.js';
 
 const KEY_NAME = SECRETS.photoKey;
-
-/** Made on first use, in the store's turn, so that two tabs cannot each make one. */
-const photoKey = async () =>
-  (await secrets.get(KEY_NAME)) ??
-  store.exclusively(async () => {
-    if (!(await secrets.get(KEY_NAME))) await secrets.set(KEY_NAME, randomHex(32));
-    return secrets.get(KEY_NAME);
-  });
 
 export const photoRecord = ({ id, childId, authorId, startAt, data }) => ({
   id: data.photoId,
@@ -29,7 +22,7 @@ export const photoRecord = ({ id, childId, authorId, startAt, data }) => ({
 });
 
 export const keepPhoto = async (photoId, jpeg) =>
-  photoFiles.write(photoId, await seal(await photoKey(), jpeg));
+  photoFiles.write(photoId, await seal(await photoKeyOf({ store, secrets, randomHex }), jpeg));
 
 const opened = async (sealed) => (sealed ? unseal(await secrets.get(KEY_NAME), sealed) : null);
 

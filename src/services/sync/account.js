@@ -31,8 +31,3 @@ export const accountFor = async ({ secrets, randomHex }, server, purpose) => {
 };
 
 export const savePhotoKey = (secrets, photoKey) => secrets.set(PHOTO_KEY, photoKey);
-
-export const photoKeyOf = async ({ secrets, randomHex }) => {
-  if (!(await secrets.get(PHOTO_KEY))) await savePhotoKey(secrets, await randomHex(32));
-  return secrets.get(PHOTO_KEY);
-};

@@ -6,7 +6,8 @@ import { Refusal } from '../../rules/Refusal.js';
 import { KEYS } from '../store/layout.js';
 import { currentMember, listRecords, selfOf } from '../store/queries.js';
 import { dropRecord, placeRecord } from '../store/shelves.js';
-import { accountFor, photoKeyOf, readAccount, saveAccount, savePhotoKey, signIn } from './account.js';
+import { photoKeyOf } from '../photoKey.js';
+import { accountFor, readAccount, saveAccount, savePhotoKey, signIn } from './account.js';
 import { familyOf, linkOf } from './link.js';
 
 const newLink = (view, server, more) =>

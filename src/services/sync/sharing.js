@@ -5,7 +5,8 @@ import { Refusal } from '../../rules/Refusal.js';
 import { nextStamp } from '../../rules/stamps.js';
 import { currentMember } from '../store/queries.js';
 import { findRecord, placeRecord } from '../store/shelves.js';
-import { photoKeyOf, readAccount, saveAccount, signIn } from './account.js';
+import { photoKeyOf } from '../photoKey.js';
+import { readAccount, saveAccount, signIn } from './account.js';
 import { connect } from './link.js';
 
 /** The server reads an empty list as every child, so here that must be asked for by name. */
