@@ -14,9 +14,9 @@ import {
   sees,
   setUpPhones,
   snapshot,
-  storedIn,
   tab,
 } from '../support/browser.js';
+import { storedRecords } from '../support/family.js';
 
 const openPhone = setUpPhones();
 
@@ -47,11 +47,6 @@ const tapThenSee = async (page, names, text) => {
   for (const name of names) await button(page, name).tap();
   await sees(snapshot(page), text);
 };
-
-const storedEntries = async (page) =>
-  Object.entries(await storedIn(page, 'care-record'))
-    .filter(([key]) => key.startsWith('shelf/entry/'))
-    .flatMap(([, shelf]) => JSON.parse(shelf) ?? []);
 
 test('the same bottle takes 1 tap, another usual amount 3, and "15 minutes ago" 1 more', async () => {
   const page = await start();
@@ -96,7 +91,7 @@ test('a double tap makes one entry, and does not end the timer that it started',
   for (const name of ['Wet diaper', 'Start sleep', 'Nurse left'])
     await button(page, name).dblclick({ delay: 100 });
   await button(page, 'Stop nursing').waitFor();
-  const entries = await storedEntries(page);
+  const entries = await storedRecords(page, 'entry');
   assert.deepEqual(
     entries.map(({ type, endAt }) => [type, endAt]),
     [
@@ -135,7 +130,7 @@ test('field case 10: three quick taps on Save make one entry for each chosen chi
     if (twins) await checkbox(page, 'Leo').click();
     await button(page, 'Save').evaluate((save) => [1, 2, 3].forEach(() => save.click()));
     await snapshot(page).waitFor();
-    assert.equal((await storedEntries(page)).length, total);
+    assert.equal((await storedRecords(page, 'entry')).length, total);
   }
 });
 
@@ -148,7 +143,7 @@ test('field case 15: triplets get a diaper each, and pumped milk is counted once
   await counts(page.getByRole('checkbox'), 0);
   await button(page, 'Save').click();
   await snapshot(page).waitFor();
-  const entries = await storedEntries(page);
+  const entries = await storedRecords(page, 'entry');
   assert.equal(
     new Set(entries.filter(({ type }) => type === 'diaper').map(({ childId }) => childId)).size,
     3,

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import * as fc from 'fast-check';
+import { MILESTONES } from '../../src/data/milestones.js';
 import { findConclusions } from '../../src/rules/story/limit.js';
 import { isPlainDose, isPlainMedicine, isQuotable } from '../../src/rules/story/quotable.js';
-import { ALL_SENTENCES, SKILLS, score } from '../cases/story-limit/load.js';
+import { ALL_SENTENCES, score } from '../cases/story-limit/load.js';
 
 const SEEDED = { seed: 20270106, numRuns: 300 };
 
@@ -24,7 +25,10 @@ describe('isQuotable', () => {
   });
 
   test('quotes nearly every skill on the milestone checklist', () => {
-    const { share, misses } = score(SKILLS, isQuotable);
+    const { share, misses } = score(
+      MILESTONES.map(({ skill }) => skill),
+      isQuotable,
+    );
     assert.ok(share >= 0.95, misses);
   });
 

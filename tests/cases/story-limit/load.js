@@ -10,9 +10,6 @@ export const SENTENCE_SETS = readdirSync(folder)
 
 export const ALL_SENTENCES = SENTENCE_SETS.flatMap(({ rows }) => rows);
 
-/** The wording of the milestone checklist. */
-export const SKILLS = JSON.parse(read('skills.json'));
-
 /** The share of items that pass, and those that do not. */
 export const score = (items, passes) => {
   const misses = items.filter((item) => !passes(item));
